@@ -1,0 +1,145 @@
+import type { Language } from '../../src/domain/settings';
+import type { SymbolTextData } from '../../src/domain/symbols/catalog';
+import { parsePhrase } from '../../src/domain/symbols/phrase';
+import {
+  getCategory,
+  getEmojiKey,
+  isExtra,
+  isRestricted,
+  type OpenMoji,
+  readPackageFile,
+} from './openMoji';
+import { buildSearchIndex, type SearchTerm } from './searchIndexBuilder';
+import type { Concept, ConceptTerms } from './vocabulary';
+
+interface EmojiText {
+  unicode: string;
+  label: string;
+  tags?: string[];
+}
+
+/** The first locale provides the label; the others add regional names. */
+const EMOJIBASE_LOCALES: Record<Language, string[]> = {
+  en: ['en-gb', 'en'],
+  fr: ['fr'],
+  es: ['es', 'es-mx'],
+};
+
+/** By the symbol's index within its concept. */
+const VOCABULARY_WEIGHTS = { confident: [100, 70, 65], related: [75, 62, 60] };
+const LABEL_WEIGHT = 80;
+/** For one word of a longer term. */
+const LABEL_WORD_WEIGHT = 55;
+const VOCABULARY_WORD_WEIGHT = 25;
+const KEYWORD_WEIGHT = 35;
+/** Subtracted for each word of a label, so that the plainest symbol ranks first. */
+const LABEL_LENGTH_PENALTY = 2;
+/** The labels of the other categories are often abstract or personal names. */
+const CONCRETE_CATEGORIES = [
+  'food',
+  'activities',
+  'nature',
+  'places',
+  'objects',
+];
+
+function countWords(text: string, language: Language): number {
+  return parsePhrase(text, language).contentWords.length;
+}
+
+function listVocabularyTerms(
+  concepts: Concept[],
+  kind: keyof ConceptTerms,
+  language: Language,
+): SearchTerm[] {
+  return concepts.flatMap(({ symbolIds, terms }) =>
+    terms[language][kind].flatMap(text =>
+      symbolIds.map((symbolId, symbolIndex) => {
+        const weight = VOCABULARY_WEIGHTS[kind][symbolIndex];
+        const isFirst = symbolIndex === 0;
+        const partialWeight = isFirst ? VOCABULARY_WORD_WEIGHT : 0;
+        return {
+          text,
+          symbolId,
+          phraseWeight: weight,
+          wordWeight: countWords(text, language) > 1 ? partialWeight : weight,
+          isConfident: isFirst && kind === 'confident',
+        };
+      }),
+    ),
+  );
+}
+
+function listEmojiTerms(
+  openMoji: OpenMoji,
+  { label, tags = [] }: EmojiText,
+  language: Language,
+): SearchTerm[] {
+  const category = getCategory(openMoji) ?? '';
+  const wordCount = countWords(label, language);
+  const penalty = Math.min(wordCount, 5) * LABEL_LENGTH_PENALTY;
+  const labelTerm = {
+    text: label,
+    symbolId: openMoji.hexcode,
+    phraseWeight: LABEL_WEIGHT,
+    wordWeight: wordCount > 1 ? LABEL_WORD_WEIGHT - penalty : LABEL_WEIGHT,
+    isConfident: CONCRETE_CATEGORIES.includes(category),
+  };
+  if (isRestricted(openMoji)) {
+    return [{ ...labelTerm, wordWeight: 0, isConfident: false }];
+  }
+  const keywordTerms = tags.map(text => ({
+    text,
+    symbolId: openMoji.hexcode,
+    phraseWeight: 0,
+    wordWeight: Math.round(
+      (KEYWORD_WEIGHT - penalty) / Math.max(countWords(text, language), 1),
+    ),
+    isConfident: false,
+  }));
+  return [labelTerm, ...keywordTerms];
+}
+
+function readEmojiTexts(locale: string): Map<string, EmojiText> {
+  const emojiTexts: EmojiText[] = JSON.parse(
+    readPackageFile(`emojibase-data/${locale}/compact.json`),
+  );
+  return new Map(emojiTexts.map(text => [getEmojiKey(text.unicode), text]));
+}
+
+export function buildSymbolTexts(
+  openMojis: OpenMoji[],
+  concepts: Concept[],
+  language: Language,
+): SymbolTextData {
+  const localeTexts = EMOJIBASE_LOCALES[language].map(readEmojiTexts);
+  const vocabularyTerms = [
+    ...listVocabularyTerms(concepts, 'confident', language),
+    ...listVocabularyTerms(concepts, 'related', language),
+  ];
+  const labels: SymbolTextData['labels'] = {};
+  const emojiTerms: SearchTerm[] = [];
+
+  for (const openMoji of openMojis) {
+    const { hexcode, emoji } = openMoji;
+    const emojiTexts = isExtra(openMoji)
+      ? []
+      : localeTexts.flatMap(texts => texts.get(getEmojiKey(emoji)) ?? []);
+    const ownTerms = vocabularyTerms.filter(term => term.symbolId === hexcode);
+    const label =
+      emojiTexts[0]?.label ??
+      (ownTerms.find(term => term.isConfident) ?? ownTerms[0])?.text;
+    if (!label) {
+      throw new Error(`No "${language}" label for symbol ${hexcode}`);
+    }
+    labels[hexcode] = label;
+    emojiTerms.push(
+      ...emojiTexts.flatMap(text => listEmojiTerms(openMoji, text, language)),
+    );
+  }
+
+  return {
+    labels,
+    index: buildSearchIndex([...vocabularyTerms, ...emojiTerms], language),
+  };
+}

@@ -1,0 +1,37 @@
+import type { Language } from '../settings';
+import { searchSymbols } from './search';
+import { openSearchIndex, type SearchIndexData } from './searchIndex';
+import { applySkinTone, type SkinTone } from './skinTone';
+import type { PictureSymbol, SymbolCategory } from './symbol';
+
+/** The language-independent part of the catalogue. */
+export interface SymbolImageData {
+  /** By symbol id, with the placeholders of skinTone.ts. */
+  svgTemplates: Record<string, string>;
+  symbolIdsByCategory: Record<SymbolCategory, string[]>;
+}
+
+export interface SymbolTextData {
+  /** By symbol id. */
+  labels: Record<string, string>;
+  index: SearchIndexData;
+}
+
+export function createSymbolCatalog(
+  { svgTemplates, symbolIdsByCategory }: SymbolImageData,
+  { labels, index }: SymbolTextData,
+  language: Language,
+) {
+  const searchIndex = openSearchIndex(index, language);
+  return {
+    symbolIdsByCategory,
+    search: (text: string) => searchSymbols(searchIndex, text),
+    getSymbol: (id: string, skinTone: SkinTone = 'default'): PictureSymbol => ({
+      id,
+      label: labels[id],
+      svg: applySkinTone(svgTemplates[id], skinTone),
+    }),
+  };
+}
+
+export type SymbolCatalog = ReturnType<typeof createSymbolCatalog>;

@@ -1,0 +1,24 @@
+/** The width and height of every symbol's SVG viewBox. */
+export const SYMBOL_SIZE = 72;
+
+export const SYMBOL_CATEGORIES = [
+  'everyday',
+  'feelings',
+  'people',
+  'food',
+  'activities',
+  'nature',
+  'places',
+  'objects',
+  'signs',
+  'flags',
+] as const;
+
+export type SymbolCategory = (typeof SYMBOL_CATEGORIES)[number];
+
+export interface PictureSymbol {
+  /** The OpenMoji hexcode. */
+  id: string;
+  label: string;
+  svg: string;
+}
