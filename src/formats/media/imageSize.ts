@@ -1,0 +1,25 @@
+import { scaleToFit, type Size } from '../../domain/geometry';
+
+/** The longest side of a stored picture, in pixels. */
+export const MAX_IMAGE_SIDE = 1024;
+
+const FIRST_TRANSPOSED_ORIENTATION = 5;
+
+/** Converts between the stored and the displayed size of an image with an EXIF `orientation`. */
+export function orientSize({ width, height }: Size, orientation: number): Size {
+  return orientation >= FIRST_TRANSPOSED_ORIENTATION
+    ? { width: height, height: width }
+    : { width, height };
+}
+
+/** Scales `size` down, never up, to whole pixels within `MAX_IMAGE_SIDE`. */
+export function limitImageSize(size: Size): Size {
+  const { width, height } = scaleToFit(size, {
+    width: Math.min(size.width, MAX_IMAGE_SIDE),
+    height: Math.min(size.height, MAX_IMAGE_SIDE),
+  });
+  return {
+    width: Math.max(Math.round(width), 1),
+    height: Math.max(Math.round(height), 1),
+  };
+}
