@@ -17,6 +17,7 @@ const MAX_ENTITY_EXPANSION_LENGTH = 1_000_000;
 const COMMENT_OR_INSTRUCTION = /<!--[^]*?(?:-->|$)|<\?[^]*?(?:\?>|$)/g;
 const DOCTYPE = /<!DOCTYPE[^[>]*(?:\[[^\]]*\]?[^>]*)?>?/i;
 const INTERNAL_ENTITY = /<!ENTITY\s+([\w.:-]+)\s+(?:"([^"<&]*)"|'([^'<&]*)')/g;
+const WHITESPACE_REFERENCE = /&#(?:9|10|13|x0*[9ad]);/gi;
 const ROOT_TAG = /^<svg(?=[\s/>])(?:"[^"]*"|'[^']*'|[^"'>])*>/;
 
 function expandEntities(markup: string, source: string): string {
@@ -39,7 +40,10 @@ export function extractSvgElement(source: string): string {
   const markup = source
     .replace(COMMENT_OR_INSTRUCTION, '')
     .replace(DOCTYPE, '');
-  return expandEntities(markup, source).trim();
+  // Inkscape writes the line breaks of an attribute as character references.
+  return expandEntities(markup, source)
+    .replace(WHITESPACE_REFERENCE, ' ')
+    .trim();
 }
 
 /** `name` is a regular expression. */

@@ -1,17 +1,19 @@
 import { getAttribute } from './svgMarkup';
+import { isValidPathData } from './svgPathData';
 
 /** react-native-svg recurses natively into nested and referenced elements. */
 const MAX_DRAWING_DEPTH = 100;
 const MAX_DRAWN_ELEMENT_COUNT = 100_000;
 
 const MARKUP_TOKEN =
-  /<!\[CDATA\[[^]*?(?:\]\]>|$)|<(\/?)([\w:.-]+)(?![\w:.-])((?:"[^"<]*"|'[^'<]*'|[^"'<>]+(?=["'<>]))*)>|</g;
+  /<!\[CDATA\[[^]*?(?:\]\]>|$)|<(\/?)([\w:.-]+)((?:\s+[\w:.-]+\s*=\s*(?:"[^"<]*"|'[^'<]*'))*\s*\/?)>|</g;
 const LOCAL_REFERENCE = /(?:href\s*=\s*["']|url\(\s*["']?)#([^"')\s]+)/gi;
 
 interface SvgElement {
   name: string;
   attributes: string;
   children: SvgElement[];
+  referencedIds: string[];
 }
 
 /** Returns the elements in document order, or null unless they form one balanced tree. */
@@ -30,7 +32,10 @@ function parseElements(markup: string): SvgElement[] | null {
         return null;
       }
     } else if (name) {
-      const element = { name, attributes, children: [] };
+      const referencedIds = [...attributes.matchAll(LOCAL_REFERENCE)].map(
+        match => match[1],
+      );
+      const element = { name, attributes, children: [], referencedIds };
       elements.push(element);
       parent?.children.push(element);
       if (!attributes.endsWith('/')) {
@@ -53,8 +58,8 @@ function hasBoundedDrawing(elements: SvgElement[]): boolean {
     if (depth > MAX_DRAWING_DEPTH || drawnCount > MAX_DRAWN_ELEMENT_COUNT) {
       return false;
     }
-    const targets = [...element.attributes.matchAll(LOCAL_REFERENCE)].flatMap(
-      ([, id]) => elementsById.get(id) ?? [],
+    const targets = element.referencedIds.flatMap(
+      id => elementsById.get(id) ?? [],
     );
     return [...element.children, ...targets].every(child =>
       visitElement(child, depth + 1),
@@ -64,8 +69,22 @@ function hasBoundedDrawing(elements: SvgElement[]): boolean {
   return visitElement(elements[0], 0);
 }
 
+function hasValidGeometry({ name, attributes }: SvgElement): boolean {
+  if (name === 'polygon' || name === 'polyline') {
+    const points = getAttribute(attributes, 'points')?.trim();
+    return !points || isValidPathData(`M${points}`);
+  }
+  return (
+    name !== 'path' || isValidPathData(getAttribute(attributes, 'd') ?? '')
+  );
+}
+
 /** `markup` comes from `extractSvgElement` and starts with an `<svg>` tag. */
 export function isWellFormedSvg(markup: string): boolean {
   const elements = parseElements(markup);
-  return elements !== null && hasBoundedDrawing(elements);
+  return (
+    elements !== null &&
+    elements.every(hasValidGeometry) &&
+    hasBoundedDrawing(elements)
+  );
 }

@@ -1,0 +1,95 @@
+import { buf as computeCrc32 } from 'crc-32';
+import { Inflate } from 'fflate';
+import { createDataView, hasTag } from '../bytes';
+import { ImportError } from '../importError';
+import type { ByteSource, ReportProgress } from '../io';
+import {
+  readDeclaredRange,
+  readZipDirectory,
+  type ZipEntry,
+} from './zipDirectory';
+
+export const LOCAL_HEADER_SIGNATURE = 'PK\x03\x04';
+const LOCAL_HEADER_BYTES = 30;
+const STORED_METHOD = 0;
+/** Deflate expands at most 1,032 times, so one slice yields at most 33 MB. */
+const INFLATE_SLICE_BYTES = 32 * 1024;
+
+export interface ZipReader {
+  entries: ZipEntry[];
+  /** Unpacks `entry`, and verifies its declared size and CRC. */
+  readEntry(entry: ZipEntry): Promise<Uint8Array>;
+}
+
+export async function openZip(
+  source: ByteSource,
+  reportProgress: ReportProgress,
+): Promise<ZipReader> {
+  const entries = await readZipDirectory(source);
+  let processedByteCount = 0;
+
+  function advanceProgress(byteCount: number): Promise<void> {
+    processedByteCount += byteCount;
+    return reportProgress(Math.min(processedByteCount / source.size, 1));
+  }
+
+  async function readEntryData(entry: ZipEntry): Promise<Uint8Array> {
+    const { headerPosition, compressedSize } = entry;
+    const header = await readDeclaredRange(
+      source,
+      headerPosition,
+      LOCAL_HEADER_BYTES,
+    );
+    if (!hasTag(header, 0, LOCAL_HEADER_SIGNATURE)) {
+      throw new ImportError('damaged');
+    }
+    const view = createDataView(header);
+    const headerLength =
+      LOCAL_HEADER_BYTES + view.getUint16(26, true) + view.getUint16(28, true);
+    await advanceProgress(headerLength);
+    return readDeclaredRange(
+      source,
+      headerPosition + headerLength,
+      compressedSize,
+    );
+  }
+
+  async function inflateData(
+    data: Uint8Array,
+    size: number,
+  ): Promise<Uint8Array> {
+    const output = new Uint8Array(size);
+    let outputLength = 0;
+    const inflater = new Inflate(chunk => {
+      // Throws a RangeError as soon as the real size exceeds the declared one.
+      output.set(chunk, outputLength);
+      outputLength += chunk.length;
+    });
+    for (let offset = 0; offset < data.length; offset += INFLATE_SLICE_BYTES) {
+      const slice = data.subarray(offset, offset + INFLATE_SLICE_BYTES);
+      try {
+        inflater.push(slice, offset + slice.length === data.length);
+      } catch {
+        throw new ImportError('damaged');
+      }
+      await advanceProgress(slice.length);
+    }
+    return output.subarray(0, outputLength);
+  }
+
+  return {
+    entries,
+    async readEntry(entry) {
+      let bytes = await readEntryData(entry);
+      if (entry.method === STORED_METHOD) {
+        await advanceProgress(bytes.length);
+      } else {
+        bytes = await inflateData(bytes, entry.size);
+      }
+      if (bytes.length !== entry.size || computeCrc32(bytes) !== entry.crc) {
+        throw new ImportError('damaged');
+      }
+      return bytes;
+    },
+  };
+}
