@@ -4,12 +4,14 @@ import { computeAxisLayout } from './axisLayout';
 
 const MIN_BUTTON_RATIO = 0.4;
 const MIN_GAP = 24;
+const MIN_WIDE_GAP = 48;
 const WIDE_GAP_RATIO = 0.15;
 const CAPTION_RATIO = 0.09;
 const MAX_CAPTION_HEIGHT = 56;
 const MIN_MARGIN = 8;
 const MARGIN = 16;
 const EXIT_SIZE = 48;
+const MIN_SAMPLE_BUTTON_LENGTH = 48;
 
 export interface Insets {
   top: number;
@@ -40,6 +42,7 @@ export interface PlayerLayout extends GridLayout {
 
 interface GridOptions extends Omit<PlayerLayoutOptions, 'stacksTwoButtons'> {
   isStacked: boolean;
+  minButtonLength: number;
   /** Strips inside `insets` that stay free at any screen size. */
   reserved: Pick<Insets, 'top' | 'right'>;
 }
@@ -49,14 +52,16 @@ export function isUpright({ width, height }: Size): boolean {
 }
 
 /**
- * The 40% and 24 pt rules always hold. The remaining space goes to the safe
+ * `minButtonLength` and the 24 pt gap come first. The remaining space goes to the safe
  * area, the highlight, a wide gap, larger captions and margins, in that order.
  */
-export function computeGridLayout(options: GridOptions): GridLayout {
-  const { screen, insets, reserved, layout, hasCaptions } = options;
+function computeGridLayout(options: GridOptions): GridLayout {
+  const { screen, insets, reserved, layout, hasCaptions, minButtonLength } =
+    options;
   const shortSide = Math.min(screen.width, screen.height);
-  const minButtonLength = Math.ceil(shortSide * MIN_BUTTON_RATIO);
-  const gap = options.hasWideGap ? shortSide * WIDE_GAP_RATIO : MIN_GAP;
+  const gap = options.hasWideGap
+    ? Math.max(shortSide * WIDE_GAP_RATIO, MIN_WIDE_GAP)
+    : MIN_GAP;
   const minCaption = hasCaptions ? MIN_GAP : 0;
   const caption = hasCaptions
     ? Math.min(shortSide * CAPTION_RATIO, MAX_CAPTION_HEIGHT)
@@ -133,6 +138,9 @@ export function computePlayerLayout(
   const grid = computeGridLayout({
     ...options,
     isStacked: options.stacksTwoButtons && isExitAbove,
+    minButtonLength: Math.ceil(
+      Math.min(screen.width, screen.height) * MIN_BUTTON_RATIO,
+    ),
     reserved: isExitAbove
       ? { top: EXIT_SIZE, right: 0 }
       : { top: 0, right: EXIT_SIZE },
@@ -150,4 +158,20 @@ export function computePlayerLayout(
     ...grid,
     exit: { ...position, width: EXIT_SIZE, height: EXIT_SIZE },
   };
+}
+
+/** Two buttons without an exit in an area of `size`, for "Try it". */
+export function computeSampleLayout(
+  size: Size,
+  options: Pick<GridOptions, 'isStacked' | 'hasWideGap'>,
+): GridLayout {
+  return computeGridLayout({
+    ...options,
+    screen: size,
+    insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    reserved: { top: 0, right: 0 },
+    layout: 2,
+    hasCaptions: false,
+    minButtonLength: MIN_SAMPLE_BUTTON_LENGTH,
+  });
 }
