@@ -1,0 +1,8 @@
+export const player = {
+  exit: 'Salir',
+  holdToExit: 'Mantén pulsado para salir',
+  pictureLabel: 'Imagen {{boardName}}',
+  numberedPicture: 'Imagen {{position}}',
+  switchInput: 'Entrada del pulsador',
+  captions: { first: 'Primero', then: 'Después', finally: 'Por último' },
+};

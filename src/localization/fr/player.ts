@@ -1,0 +1,8 @@
+export const player = {
+  exit: 'Quitter',
+  holdToExit: 'Maintenez pour quitter',
+  pictureLabel: 'Image {{boardName}}',
+  numberedPicture: 'Image {{position}}',
+  switchInput: 'Entrée du contacteur',
+  captions: { first: 'D’abord', then: 'Ensuite', finally: 'Enfin' },
+};
