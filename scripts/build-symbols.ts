@@ -4,7 +4,7 @@ import { LANGUAGES } from '../src/domain/settings';
 import { applySkinTone } from '../src/domain/symbols/skinTone';
 import { SYMBOL_CATEGORIES } from '../src/domain/symbols/symbol';
 import { TEMPLATE_BUTTONS } from '../src/domain/symbols/templates';
-import { getCategory, isExtra, OPENMOJIS } from './symbols/openMoji';
+import { SYMBOL_SOURCES } from './symbols/sources';
 import { createSvgTemplate } from './symbols/svgTemplate';
 import { buildSymbolTexts } from './symbols/symbolTexts';
 import { readVocabulary } from './symbols/vocabulary';
@@ -24,22 +24,20 @@ function writeModule(name: string, type: string, data: unknown): void {
 
 const concepts = readVocabulary();
 const vocabularyIds = new Set(concepts.flatMap(concept => concept.symbolIds));
-const openMojis = OPENMOJIS.filter(openMoji =>
-  isExtra(openMoji)
-    ? vocabularyIds.has(openMoji.hexcode)
-    : !openMoji.skintone && getCategory(openMoji),
+const sources = SYMBOL_SOURCES.filter(
+  ({ id, emojiKey }) => emojiKey !== null || vocabularyIds.has(id),
 );
 const svgTemplates = Object.fromEntries(
-  openMojis.map(({ hexcode }) => [hexcode, createSvgTemplate(hexcode)]),
+  sources.map(source => [source.id, createSvgTemplate(source)]),
 );
 const symbolIdsByCategory = Object.fromEntries(
   SYMBOL_CATEGORIES.map(category => [
     category,
     category === 'everyday'
       ? [...new Set(concepts.map(concept => concept.symbolIds[0]))]
-      : openMojis
-          .filter(openMoji => getCategory(openMoji) === category)
-          .map(openMoji => openMoji.hexcode),
+      : sources
+          .filter(source => source.category === category)
+          .map(source => source.id),
   ]),
 );
 const templateSvgs = Object.fromEntries(
@@ -58,7 +56,7 @@ for (const language of LANGUAGES) {
   writeModule(
     `symbolTexts.${language}`,
     `${CATALOG_TYPES}.SymbolTextData`,
-    buildSymbolTexts(openMojis, concepts, language),
+    buildSymbolTexts(sources, concepts, language),
   );
 }
 writeModule(
@@ -66,6 +64,4 @@ writeModule(
   "Record<import('../domain/symbols/templates').TemplateButtonKey, string>",
   templateSvgs,
 );
-console.log(
-  `Built ${openMojis.length} symbols and ${concepts.length} concepts`,
-);
+console.log(`Built ${sources.length} symbols and ${concepts.length} concepts`);

@@ -1,17 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { type CustomPlugin, optimize } from 'svgo';
 import {
   SKIN_COLORS,
   SKIN_PLACEHOLDERS,
 } from '../../src/domain/symbols/skinTone';
-import { OPENMOJIS, readPackageFile } from './openMoji';
-
-const DARK_SKIN_TONE = 5;
-
-const DARK_VARIANT_IDS = new Map(
-  OPENMOJIS.filter(({ skintone }) => skintone === DARK_SKIN_TONE).map(
-    variant => [variant.skintone_base_hexcode, variant.hexcode],
-  ),
-);
+import type { SymbolSource } from './sources';
 
 function getBodyPart(groupId = ''): keyof typeof SKIN_PLACEHOLDERS | null {
   if (groupId === 'skin-shadow') {
@@ -52,16 +45,15 @@ const insertSkinPlaceholders: CustomPlugin = {
 const UNUSED_ATTRIBUTES =
   '(class|color|stop-color|marker-end|paint-order|clip-rule|stroke-miterlimit)';
 
-/** Returns the minified SVG of `symbolId`, with placeholders if it has skin tones. */
-export function createSvgTemplate(symbolId: string): string {
-  const darkVariantId = DARK_VARIANT_IDS.get(symbolId);
-  const source = readPackageFile(
-    `openmoji/color/svg/${darkVariantId ?? symbolId}.svg`,
-  );
-  return optimize(source, {
-    floatPrecision: 2,
+/** Rounding to two decimals collapses a nearly closed arc in these symbols. */
+const FULL_PRECISION_IDS = ['1F635-200D-1F4AB'];
+
+/** Returns the minified SVG of `source`, with placeholders if it has skin tones. */
+export function createSvgTemplate(source: SymbolSource): string {
+  return optimize(readFileSync(source.svgPath, 'utf8'), {
+    floatPrecision: FULL_PRECISION_IDS.includes(source.id) ? 4 : 2,
     plugins: [
-      ...(darkVariantId ? [insertSkinPlaceholders] : []),
+      ...(source.hasSkinTones ? [insertSkinPlaceholders] : []),
       { name: 'removeAttrs', params: { attrs: UNUSED_ATTRIBUTES } },
       'preset-default',
     ],

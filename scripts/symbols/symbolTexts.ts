@@ -1,15 +1,8 @@
 import type { Language } from '../../src/domain/settings';
 import type { SymbolTextData } from '../../src/domain/symbols/catalog';
 import { parsePhrase } from '../../src/domain/symbols/phrase';
-import {
-  getCategory,
-  getEmojiKey,
-  isExtra,
-  isRestricted,
-  type OpenMoji,
-  readPackageFile,
-} from './openMoji';
 import { buildSearchIndex, type SearchTerm } from './searchIndexBuilder';
+import { getEmojiKey, readPackageJson, type SymbolSource } from './sources';
 import type { Concept, ConceptTerms } from './vocabulary';
 
 interface EmojiText {
@@ -71,26 +64,25 @@ function listVocabularyTerms(
 }
 
 function listEmojiTerms(
-  openMoji: OpenMoji,
+  { id, category, isRestricted }: SymbolSource,
   { label, tags = [] }: EmojiText,
   language: Language,
 ): SearchTerm[] {
-  const category = getCategory(openMoji) ?? '';
   const wordCount = countWords(label, language);
   const penalty = Math.min(wordCount, 5) * LABEL_LENGTH_PENALTY;
   const labelTerm = {
     text: label,
-    symbolId: openMoji.hexcode,
+    symbolId: id,
     phraseWeight: LABEL_WEIGHT,
     wordWeight: wordCount > 1 ? LABEL_WORD_WEIGHT - penalty : LABEL_WEIGHT,
-    isConfident: CONCRETE_CATEGORIES.includes(category),
+    isConfident: CONCRETE_CATEGORIES.some(name => name === category),
   };
-  if (isRestricted(openMoji)) {
+  if (isRestricted) {
     return [{ ...labelTerm, wordWeight: 0, isConfident: false }];
   }
   const keywordTerms = tags.map(text => ({
     text,
-    symbolId: openMoji.hexcode,
+    symbolId: id,
     phraseWeight: 0,
     wordWeight: Math.round(
       (KEYWORD_WEIGHT - penalty) / Math.max(countWords(text, language), 1),
@@ -101,14 +93,14 @@ function listEmojiTerms(
 }
 
 function readEmojiTexts(locale: string): Map<string, EmojiText> {
-  const emojiTexts: EmojiText[] = JSON.parse(
-    readPackageFile(`emojibase-data/${locale}/compact.json`),
+  const emojiTexts = readPackageJson<EmojiText[]>(
+    `emojibase-data/${locale}/compact.json`,
   );
   return new Map(emojiTexts.map(text => [getEmojiKey(text.unicode), text]));
 }
 
 export function buildSymbolTexts(
-  openMojis: OpenMoji[],
+  sources: SymbolSource[],
   concepts: Concept[],
   language: Language,
 ): SymbolTextData {
@@ -120,21 +112,22 @@ export function buildSymbolTexts(
   const labels: SymbolTextData['labels'] = {};
   const emojiTerms: SearchTerm[] = [];
 
-  for (const openMoji of openMojis) {
-    const { hexcode, emoji } = openMoji;
-    const emojiTexts = isExtra(openMoji)
-      ? []
-      : localeTexts.flatMap(texts => texts.get(getEmojiKey(emoji)) ?? []);
-    const ownTerms = vocabularyTerms.filter(term => term.symbolId === hexcode);
+  for (const source of sources) {
+    const { id, emojiKey } = source;
+    const emojiTexts =
+      emojiKey === null
+        ? []
+        : localeTexts.flatMap(texts => texts.get(emojiKey) ?? []);
+    const ownTerms = vocabularyTerms.filter(term => term.symbolId === id);
     const label =
       emojiTexts[0]?.label ??
       (ownTerms.find(term => term.isConfident) ?? ownTerms[0])?.text;
     if (!label) {
-      throw new Error(`No "${language}" label for symbol ${hexcode}`);
+      throw new Error(`No "${language}" label for symbol ${id}`);
     }
-    labels[hexcode] = label;
+    labels[id] = label;
     emojiTerms.push(
-      ...emojiTexts.flatMap(text => listEmojiTerms(openMoji, text, language)),
+      ...emojiTexts.flatMap(text => listEmojiTerms(source, text, language)),
     );
   }
 

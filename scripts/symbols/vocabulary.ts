@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Language } from '../../src/domain/settings';
-import { getEmojiKey, OPENMOJIS } from './openMoji';
+import { getEmojiKey, SYMBOL_SOURCES, SYMBOLS_DIRECTORY } from './sources';
 
 export interface ConceptTerms {
   /** The first symbol is a fitting picture for each of these. */
@@ -16,16 +16,10 @@ export interface Concept {
   terms: Record<Language, ConceptTerms>;
 }
 
-const VOCABULARY_DIRECTORY = path.join(
-  __dirname,
-  '../../src/domain/symbols/vocabulary',
-);
+const VOCABULARY_DIRECTORY = path.join(SYMBOLS_DIRECTORY, 'vocabulary');
 
 const SYMBOL_IDS = new Map(
-  OPENMOJIS.flatMap(({ emoji, hexcode }) => [
-    [getEmojiKey(emoji), hexcode],
-    [hexcode, hexcode],
-  ]),
+  SYMBOL_SOURCES.map(({ id, emojiKey }) => [emojiKey ?? id, id]),
 );
 
 function splitTerms(list = ''): string[] {

@@ -1,7 +1,7 @@
 import type { Language } from '../settings';
 import { searchSymbols } from './search';
 import { openSearchIndex, type SearchIndexData } from './searchIndex';
-import { applySkinTone, type SkinTone } from './skinTone';
+import { applySkinTone, SKIN_PLACEHOLDERS, type SkinTone } from './skinTone';
 import type { PictureSymbol, SymbolCategory } from './symbol';
 
 /** The language-independent part of the catalogue. */
@@ -23,14 +23,29 @@ export function createSymbolCatalog(
   language: Language,
 ) {
   const searchIndex = openSearchIndex(index, language);
-  return {
-    symbolIdsByCategory,
-    search: (text: string) => searchSymbols(searchIndex, text),
-    getSymbol: (id: string, skinTone: SkinTone = 'default'): PictureSymbol => ({
+  const search = (text: string) => searchSymbols(searchIndex, text);
+
+  function getSymbol(
+    id: string,
+    skinTone: SkinTone = 'default',
+  ): PictureSymbol {
+    return {
       id,
       label: labels[id],
       svg: applySkinTone(svgTemplates[id], skinTone),
-    }),
+    };
+  }
+
+  return {
+    symbolIdsByCategory,
+    search,
+    getSymbol,
+    suggestSymbols: (text: string, maxCount: number) =>
+      search(text)
+        .symbolIds.slice(0, maxCount)
+        .map(id => getSymbol(id)),
+    hasSkinTones: (id: string) =>
+      svgTemplates[id].includes(SKIN_PLACEHOLDERS.skin),
   };
 }
 

@@ -17,7 +17,7 @@ export const SYMBOL_CATEGORIES = [
 export type SymbolCategory = (typeof SYMBOL_CATEGORIES)[number];
 
 export interface PictureSymbol {
-  /** The OpenMoji hexcode. */
+  /** An OpenMoji hexcode, or the name of a file in drawings/. */
   id: string;
   label: string;
   svg: string;

@@ -1,0 +1,143 @@
+import { type ComponentRef, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import {
+  changeEntryText,
+  type ChoiceEntry,
+  EMPTY_ENTRY,
+  findEntryProblem,
+  hasText,
+  planChoices,
+} from '../../domain/symbols/quickChoice';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useSave } from '../../hooks/useSave';
+import { useSymbolCatalog } from '../../hooks/useSymbolCatalog';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import {
+  createQuickChoiceBoard,
+  selectButtonFinder,
+} from '../../store/plannedBoardThunks';
+import { spacing } from '../../styles/tokens';
+import { ChoiceCard } from './ChoiceCard';
+
+const ENTRY_PAIR = [EMPTY_ENTRY, EMPTY_ENTRY];
+
+export function QuickChoiceScreen({
+  navigation,
+}: StackScreenProps<'QuickChoice'>) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const save = useSave();
+  const findButton = useAppSelector(selectButtonFinder);
+  const { catalog, hasFailed, language } = useSymbolCatalog();
+  const [entries, setEntries] = useState(ENTRY_PAIR);
+  const [isSaving, setIsSaving] = useState(false);
+  const inputs = useRef<(ComponentRef<typeof TextInput> | null)[]>([]);
+  const allowLeaving = useDiscardGuard(
+    entries.some(entry => hasText(entry) || entry.picture?.kind === 'file'),
+  );
+  const problem = findEntryProblem(entries);
+
+  function updateEntry(
+    entryIndex: number,
+    update: (entry: ChoiceEntry) => ChoiceEntry,
+  ): void {
+    setEntries(current =>
+      current.map((entry, index) =>
+        index === entryIndex ? update(entry) : entry,
+      ),
+    );
+  }
+
+  async function playBoard(): Promise<void> {
+    setIsSaving(true);
+    const boardId = await save(dispatch =>
+      dispatch(createQuickChoiceBoard(entries, language)),
+    );
+    if (boardId === undefined) {
+      setIsSaving(false);
+      return;
+    }
+    Keyboard.dismiss();
+    allowLeaving();
+    navigation.replace('Player', { boardId });
+  }
+
+  function submitEntry(entryIndex: number): void {
+    if (entryIndex < entries.length - 1) {
+      inputs.current[entryIndex + 1]?.focus();
+    } else if (problem) {
+      inputs.current[entries.findIndex(entry => !hasText(entry))]?.focus();
+    } else if (!isSaving) {
+      void playBoard();
+    }
+  }
+
+  return (
+    <Screen
+      title={t('symbols.quickChoice.title')}
+      onBack={navigation.goBack}
+      actionHint={problem && t(`symbols.quickChoice.${problem}`)}
+      secondaryAction={
+        entries.length === ENTRY_PAIR.length && (
+          <ActionButton
+            variant="secondary"
+            icon="plus"
+            label={t('symbols.quickChoice.addTwo')}
+            onPress={() => setEntries([...entries, ...ENTRY_PAIR])}
+          />
+        )
+      }
+      primaryAction={
+        <ActionButton
+          icon="play"
+          label={t('symbols.quickChoice.play')}
+          isDisabled={problem !== null}
+          isBusy={isSaving}
+          onPress={playBoard}
+        />
+      }
+    >
+      <ScrollContent>
+        {hasFailed && (
+          <Notice tone="warning" message={t('symbols.loadFailed')} />
+        )}
+        <View style={[styles.cards, isWide && styles.grid]}>
+          {planChoices(entries, findButton, catalog).map((plan, entryIndex) => (
+            <ChoiceCard
+              key={entryIndex}
+              position={entryIndex + 1}
+              plan={plan}
+              catalog={catalog}
+              onChangePicture={picture =>
+                updateEntry(entryIndex, entry => ({ ...entry, picture }))
+              }
+              onChangeText={text =>
+                updateEntry(entryIndex, entry => changeEntryText(entry, text))
+              }
+              onSubmit={() => submitEntry(entryIndex)}
+              hasInitialFocus={entryIndex % ENTRY_PAIR.length === 0}
+              isLast={entryIndex === entries.length - 1}
+              inputRef={input => {
+                inputs.current[entryIndex] = input;
+              }}
+              style={isWide && styles.cell}
+            />
+          ))}
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexBasis: '40%', flexGrow: 1 },
+});
