@@ -69,3 +69,9 @@ export function swapSlots(
   swappedIds[secondIndex] = slotButtonIds[firstIndex];
   return swappedIds;
 }
+
+/** Appends `suffix`, shortening `name` where the two would exceed the limit. */
+export function getCopyName(name: string, suffix: string): string {
+  const maxLength = MAX_BOARD_NAME_LENGTH - suffix.length - 1;
+  return `${truncateText(name, maxLength).trimEnd()} ${suffix}`;
+}

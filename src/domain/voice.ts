@@ -34,3 +34,21 @@ export function selectVoice(
   ];
   return candidates.find(voice => voice !== undefined) ?? null;
 }
+
+/** Groups `voices` by language, in the order of `preferredTags` and then of the language codes. */
+export function groupVoicesByLanguage(
+  voices: readonly Voice[],
+  preferredTags: readonly string[],
+): { languageCode: string; voices: Voice[] }[] {
+  const voiceCodes = voices.map(voice => getLanguageCode(voice.languageTag));
+  const languageCodes = new Set([
+    ...preferredTags.map(getLanguageCode),
+    ...[...voiceCodes].sort(),
+  ]);
+  return [...languageCodes]
+    .map(languageCode => ({
+      languageCode,
+      voices: voices.filter((_, index) => voiceCodes[index] === languageCode),
+    }))
+    .filter(group => group.voices.length > 0);
+}

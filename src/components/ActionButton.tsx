@@ -1,0 +1,88 @@
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { cardShadow, colors, radii, sizes, spacing } from '../styles/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { foreground: colors.onPrimary, background: colors.primary },
+  /** On the pale ground. */
+  secondary: { foreground: colors.primaryText, background: colors.card },
+  /** On a card or in a dialog. */
+  tonal: { foreground: colors.primaryText, background: colors.primaryTint },
+  danger: { foreground: colors.onPrimary, background: colors.danger },
+  plain: { foreground: colors.primaryText, background: colors.transparent },
+};
+
+interface ActionButtonProps {
+  label: string;
+  /** Replaces `label` for screen readers where several buttons show the same one. */
+  spokenLabel?: string;
+  onPress(): void;
+  icon?: IconName;
+  variant?: keyof typeof VARIANTS;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  spokenLabel = label,
+  onPress,
+  icon,
+  variant = 'primary',
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ActionButtonProps) {
+  const { foreground, background } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={spokenLabel}
+      onPress={onPress}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        { backgroundColor: background },
+        variant === 'secondary' && cardShadow,
+        style,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={foreground} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={20} color={foreground} />
+      )}
+      <AppText
+        variant="action"
+        color={foreground}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.primaryTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  label: { flexShrink: 1 },
+});

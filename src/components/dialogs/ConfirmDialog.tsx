@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { colors, type Tone } from '../../styles/tokens';
+import { ActionButton } from '../ActionButton';
+import { ActionRow } from '../ActionRow';
+import { AppText } from '../AppText';
+import type { IconName } from '../Icon';
+import { Dialog } from './Dialog';
+
+export interface ConfirmOptions {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel"; null leaves only the confirming action. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+interface ConfirmDialogProps extends ConfirmOptions {
+  onClose(isConfirmed: boolean): void;
+}
+
+export function ConfirmDialog({
+  icon,
+  tone,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onClose,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      icon={icon}
+      tone={isDestructive ? 'danger' : tone}
+      title={title}
+      actions={
+        <ActionRow>
+          {cancelLabel !== null && (
+            <ActionButton
+              variant="tonal"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => onClose(false)}
+            />
+          )}
+          <ActionButton
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onClose(true)}
+          />
+        </ActionRow>
+      }
+    >
+      <AppText color={colors.secondaryText}>{message}</AppText>
+    </Dialog>
+  );
+}

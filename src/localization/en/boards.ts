@@ -1,0 +1,56 @@
+export const boards = {
+  title: 'Boards',
+  newBoard: 'New board',
+  quickChoice: 'Quick choice',
+  templates: 'Templates',
+  emptySlot: 'Empty slot',
+  startChip: 'Start',
+  modes: {
+    free: 'Free',
+    firstThen: 'First/Then',
+  },
+  dataLoss:
+    "Some saved boards, buttons or settings couldn't be read. Sayso kept the rest, and a copy of the damaged part. If anything is missing, import your last export in Settings.",
+  empty: {
+    title: 'No boards yet',
+    message: 'Offer two or four choices. Each one speaks when it is pressed.',
+    create: 'Create board',
+    templates: 'Or start from a template',
+  },
+  menu: {
+    label: 'Options for {{name}}',
+    edit: 'Edit',
+    duplicate: 'Duplicate',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    lock: 'Lock on this board',
+    print: 'Print',
+    share: 'Share',
+  },
+  copySuffix: '(copy)',
+  moved: '{{name}} is now number {{position}}',
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    message: 'Its buttons are kept, so you can use them on other boards.',
+  },
+  editor: {
+    editTitle: 'Edit board',
+    name: 'Name',
+    namePlaceholder: 'Named after its buttons',
+    layout: 'Layout',
+    mode: 'Label mode',
+    slot: 'Slot {{number}}',
+    saveAndPlay: 'Save and play',
+    needsButton: 'Tap a slot to add a button.',
+    needsName: 'Give the board a name to save it.',
+    change: 'Change button',
+    swap: 'Swap with slot {{number}}',
+    clear: 'Clear slot',
+    shrink: {
+      title: 'Switch to 2 buttons?',
+      message:
+        'Slots 3 and 4 will be removed from this board. Their buttons are kept.',
+      confirm: 'Switch',
+    },
+  },
+};

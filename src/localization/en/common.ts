@@ -1,0 +1,38 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  ok: 'OK',
+  notNow: 'Not now',
+  openSettings: 'Open settings',
+  clearSearch: 'Clear search',
+  search: 'Search',
+  noMatches: 'Nothing has that name.',
+  picture: 'Picture',
+  saveFailed:
+    "Couldn't save. Free up some space on this device, then try again.",
+  boardCount_one: '{{count}} board',
+  boardCount_other: '{{count}} boards',
+  buttonCount_one: '{{count}} button',
+  buttonCount_other: '{{count}} buttons',
+  nameListOverflow_one: '{{names}} and {{count}} other',
+  nameListOverflow_other: '{{names}} and {{count}} others',
+  quotedName: '“{{name}}”',
+  captions: {
+    first: 'First',
+    then: 'Then',
+    finally: 'Finally',
+  },
+  discard: {
+    title: 'Discard changes?',
+    message: "What you changed here hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  recovery: {
+    title: 'Something went wrong',
+    message: 'Your boards and buttons are safe.',
+    retry: 'Try again',
+  },
+};

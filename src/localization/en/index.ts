@@ -1,0 +1,30 @@
+import { about } from './about';
+import { access } from './access';
+import { boards } from './boards';
+import { buttons } from './buttons';
+import { common } from './common';
+import { lock } from './lock';
+import { media } from './media';
+import { player } from './player';
+import { print } from './print';
+import { settings } from './settings';
+import { symbols } from './symbols';
+import { transfer } from './transfer';
+
+export const en = {
+  about,
+  access,
+  boards,
+  buttons,
+  common,
+  lock,
+  media,
+  player,
+  print,
+  settings,
+  symbols,
+  transfer,
+};
+
+/** Every language has exactly the keys of English. */
+export type Strings = typeof en;

@@ -1,0 +1,41 @@
+export const lock = {
+  title: 'Lock',
+  setPasscode: 'Set passcode',
+  changePasscode: 'Change passcode',
+  lockNow: 'Lock now',
+  unlock: 'Unlock',
+  startBoard: 'Start board',
+  firstBoard: 'First board',
+  guidanceIos:
+    "The lock keeps your boards from being changed. To keep Sayso on screen too, turn on Guided Access in this device's Accessibility settings.",
+  guidanceAndroid:
+    "The lock keeps your boards from being changed. To keep Sayso on screen too, turn on screen pinning in this device's Security settings.",
+  needsBoard: {
+    title: 'Nothing to lock on yet',
+    message: 'Make a board with at least one button first.',
+  },
+  enter: 'Enter passcode',
+  choose: 'Choose a passcode',
+  repeat: 'Enter it again',
+  chooseHint: 'Four digits that unlock editing.',
+  mismatch: "Those didn't match. Choose a passcode again.",
+  wrong_one: 'Wrong passcode. {{count}} try left.',
+  wrong_other: 'Wrong passcode. {{count}} tries left.',
+  lockedOut: 'Too many tries.',
+  wait_one: 'Try again in {{count}} second.',
+  wait_other: 'Try again in {{count}} seconds.',
+  checkFailed: "The passcode couldn't be checked. Try again.",
+  saveFailed: "The passcode couldn't be saved. Try again.",
+  saved: 'Passcode saved',
+  digitCount: '{{entered}} of 4 digits entered',
+  erase: 'Delete last digit',
+  forgot: 'Forgot passcode?',
+  ownerPrompt: 'Confirm that this is your device',
+  ownerCheckFailed: "This device's screen lock couldn't be checked. Try again.",
+  noScreenLock: {
+    title: 'Set a screen lock first',
+    message:
+      "Sayso uses this device's own screen lock to check that it's you. Open the device's Settings, set a passcode or PIN, then come back and tap Forgot passcode? again. Your boards are safe.",
+  },
+  importRefused: 'Unlock Sayso, then open the file again.',
+};

@@ -1,0 +1,39 @@
+import type { TFunction } from 'i18next';
+import { Platform } from 'react-native';
+
+const MAX_LISTED_NAME_COUNT = 12;
+
+/** Quotes and joins the names of `items`, and counts those beyond the first twelve. */
+export function formatNameList(
+  t: TFunction,
+  items: readonly { name: string }[],
+): string {
+  const names = items
+    .slice(0, MAX_LISTED_NAME_COUNT)
+    .map(({ name }) => t('common.quotedName', { name }))
+    .join(', ');
+  const count = items.length - MAX_LISTED_NAME_COUNT;
+  return count > 0 ? t('common.nameListOverflow', { names, count }) : names;
+}
+
+/** Formats `value` with one decimal and the separator of `language`. */
+export function formatDecimal(value: number, language: string): string {
+  return value.toLocaleString(language, {
+    minimumFractionDigits: 1,
+    maximumFractionDigits: 1,
+  });
+}
+
+/** Names a button outside the Player, where a picture-only button is best known by what it says. */
+export function getButtonName(
+  t: TFunction,
+  button: { text: string; spokenText: string },
+): string {
+  return button.text || button.spokenText || t('common.picture');
+}
+
+export function getVoiceInstallHelp(t: TFunction): string {
+  return Platform.OS === 'android'
+    ? t('settings.speech.installAndroid')
+    : t('settings.speech.installIos');
+}
