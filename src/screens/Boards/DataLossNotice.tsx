@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { Notice } from '../../components/Notice';
+import { useSettings } from '../../hooks/useSettings';
+import { spacing } from '../../styles/tokens';
+
+export function DataLossNotice() {
+  const { t } = useTranslation();
+  const { settings, changeSettings } = useSettings();
+  if (!settings.hasUnreportedDataLoss) {
+    return null;
+  }
+  return (
+    <View style={styles.container}>
+      <Notice tone="warning" message={t('boards.dataLoss')}>
+        <ActionButton
+          variant="secondary"
+          label={t('common.ok')}
+          onPress={() => changeSettings({ hasUnreportedDataLoss: false })}
+        />
+      </Notice>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingBottom: spacing.sm },
+});

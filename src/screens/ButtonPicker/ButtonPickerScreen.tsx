@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { ButtonGrid } from '../../components/buttonGrid/ButtonGrid';
+import { Screen } from '../../components/Screen';
+import type { Button } from '../../domain/button';
+import { useButtonSearch } from '../../hooks/useButtonSearch';
+import { fillSlot } from '../../navigation/fillSlot';
+import type { StackScreenProps } from '../../navigation/routes';
+
+export function ButtonPickerScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ButtonPicker'>) {
+  const { t } = useTranslation();
+  const { target } = route.params;
+  const search = useButtonSearch();
+  const pickButton = useCallback(
+    (button: Button) => navigation.dispatch(fillSlot(target, button.id)),
+    [navigation, target],
+  );
+
+  return (
+    <Screen
+      title={t('buttons.pickerTitle')}
+      onBack={navigation.goBack}
+      primaryAction={
+        <ActionButton
+          icon="plus"
+          label={t('buttons.newButton')}
+          onPress={() =>
+            navigation.navigate('ButtonEditor', {
+              initialText: search.query,
+              target,
+            })
+          }
+        />
+      }
+    >
+      <ButtonGrid search={search} onSelect={pickButton} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { ButtonGrid } from '../../components/buttonGrid/ButtonGrid';
+import { Screen } from '../../components/Screen';
+import type { Button } from '../../domain/button';
+import { useButtonSearch } from '../../hooks/useButtonSearch';
+
+export function ButtonsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const search = useButtonSearch();
+  const editButton = useCallback(
+    ({ id }: Button) => navigation.navigate('ButtonEditor', { buttonId: id }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      title={t('buttons.title')}
+      primaryAction={
+        <ActionButton
+          icon="plus"
+          label={t('buttons.newButton')}
+          onPress={() =>
+            navigation.navigate('ButtonEditor', { initialText: search.query })
+          }
+        />
+      }
+    >
+      <ButtonGrid search={search} onSelect={editButton} />
+    </Screen>
+  );
+}
