@@ -1,0 +1,23 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { colors } from '../styles/tokens';
+
+export const NAVIGATION_THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primaryText,
+    background: colors.ground,
+    card: colors.card,
+    border: colors.separator,
+  },
+};
+
+export const PLAYER_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // A sliding hand must not leave the board.
+  gestureEnabled: false,
+  animation: 'none',
+  autoHideHomeIndicator: true,
+  contentStyle: { backgroundColor: colors.playerGround },
+};
