@@ -137,6 +137,11 @@ module.exports = {
       rules: { 'no-bitwise': 'off' },
     },
     {
+      files: ['dev/**', 'e2e/**'],
+      env: { browser: true },
+      rules: { 'no-alert': 'off' },
+    },
+    {
       files: ['benchmarks/**', 'scripts/**'],
       rules: { 'no-console': 'off' },
     },

@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
+  'react-error-boundary',
 ];
 
 function createProject(platform, testMatch) {
