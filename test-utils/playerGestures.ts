@@ -32,7 +32,9 @@ export function callBoardHandler(
   changedTouches: TestTouch[],
   touches: TestTouch[],
 ): void {
-  const board = screen.getByTestId('live-board');
+  const board = screen.getByTestId('live-board', {
+    includeHiddenElements: true,
+  });
   board.props[handlerName]({ nativeEvent: { changedTouches, touches } });
 }
 

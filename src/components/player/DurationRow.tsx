@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { NumberRange } from '../../domain/settings';
+import { formatDecimal } from '../../localization/formatting';
 import type { RowHeading } from '../settings/RowContent';
 import { SliderRow } from '../settings/SliderRow';
 
@@ -17,7 +18,7 @@ export function DurationRow({
   rangeMs,
   ...rowProps
 }: DurationRowProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   return (
     <SliderRow
       {...rowProps}
@@ -25,7 +26,11 @@ export function DurationRow({
       value={valueMs}
       range={rangeMs}
       step={STEP_MS}
-      formatValue={ms => t('access.seconds', { seconds: ms / 1000 })}
+      formatValue={ms =>
+        t('access.seconds', {
+          seconds: formatDecimal(ms / 1000, i18n.language),
+        })
+      }
     />
   );
 }

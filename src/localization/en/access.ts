@@ -1,5 +1,5 @@
 export const access = {
-  seconds: '{{seconds, number(minimumFractionDigits: 1)}} s',
+  seconds: '{{seconds}} s',
   tryIt: {
     title: 'Try it',
     yes: 'Yes',

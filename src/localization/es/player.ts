@@ -1,4 +1,6 @@
-export const player = {
+import type { Strings } from '../en';
+
+export const player: Strings['player'] = {
   exit: 'Salir',
   holdToExit: 'Mantén pulsado para salir',
   pictureLabel: 'Imagen {{boardName}}',

@@ -1,5 +1,7 @@
-export const access = {
-  seconds: '{{seconds, number(minimumFractionDigits: 1)}} s',
+import type { Strings } from '../en';
+
+export const access: Strings['access'] = {
+  seconds: '{{seconds}} s',
   tryIt: {
     title: 'Essayez',
     yes: 'Oui',

@@ -1,4 +1,6 @@
-export const player = {
+import type { Strings } from '../en';
+
+export const player: Strings['player'] = {
   exit: 'Quitter',
   holdToExit: 'Maintenez pour quitter',
   pictureLabel: 'Image {{boardName}}',
