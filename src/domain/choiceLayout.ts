@@ -7,6 +7,9 @@ const ROW_ASPECT_RATIO = 1.8;
 const MAX_TEXT_SHARE = { column: 0.45, row: 0.55 };
 const MIN_THUMBNAIL_FONT_SIZE = 10;
 
+/** A picture's corner radius as a share of its short side. */
+export const IMAGE_RADIUS_RATIO = 0.09;
+
 export interface ChoiceContent {
   text: string;
   image: Size | null;
@@ -107,7 +110,7 @@ export function computeChoiceLayout(
   );
   return {
     ...arrangement,
-    size,
+    size: { width: size.width, height: size.height },
     contentSize,
     direction,
     gap: input.gap,

@@ -91,3 +91,12 @@ export function findBoardsUsingButton(
 ): Board[] {
   return boards.filter(board => board.slotButtonIds.includes(buttonId));
 }
+
+export interface SetupCounts {
+  boardCount: number;
+  buttonCount: number;
+}
+
+export function countSetup({ boards, buttons }: Setup): SetupCounts {
+  return { boardCount: boards.length, buttonCount: buttons.length };
+}

@@ -1,14 +1,16 @@
 import type { Size } from './geometry';
-import { measureCharacters } from './textMetrics';
+import { measureText } from './textMetrics';
 
 export const LINE_HEIGHT_RATIO = 1.25;
 
 /** A word that needs a smaller font than this to fit on one line is broken instead. */
 const MIN_UNBROKEN_FONT_SIZE = 10;
-const [SPACE_WIDTH] = measureCharacters(' ');
+/** Absorbs floating-point error when a box is exactly as wide as its text. */
+const WIDTH_TOLERANCE = 1e-6;
 
-interface Word {
-  characterWidths: number[];
+/** A piece of text and its width in ems. */
+interface Run {
+  text: string;
   width: number;
 }
 
@@ -18,44 +20,55 @@ export interface TextFit {
   size: Size;
 }
 
-function measureWords(text: string): Word[] {
-  return text.split(' ').map(word => {
-    const characterWidths = measureCharacters(word);
-    const width = characterWidths.reduce((sum, value) => sum + value, 0);
-    return { characterWidths, width };
-  });
+function createRun(text: string): Run {
+  return { text, width: measureText(text) };
 }
 
-/** Wraps greedily, as the platforms do, and returns each line's width. All widths are in ems. */
-function wrapWords(words: Word[], maxWidth: number): number[] {
-  const lineWidths: number[] = [];
-  const appendRun = (width: number, separatorWidth: number) => {
-    const extendedWidth =
-      (lineWidths.at(-1) ?? Infinity) + separatorWidth + width;
-    if (extendedWidth <= maxWidth) {
-      lineWidths[lineWidths.length - 1] = extendedWidth;
+function splitWords(text: string): Run[] {
+  return text.split(' ').map(createRun);
+}
+
+/** Wraps greedily, as the platforms do, breaking only a word that is wider than a line. */
+function wrapWords(words: Run[], maxWidth: number): Run[] {
+  const lines: Run[] = [];
+  const fits = (width: number) => width <= maxWidth + WIDTH_TOLERANCE;
+  const appendRun = (run: Run, separator: string) => {
+    const line = lines.at(-1);
+    const addedWidth = measureText(separator) + run.width;
+    if (line && fits(line.width + addedWidth)) {
+      line.text += separator + run.text;
+      line.width += addedWidth;
     } else {
-      lineWidths.push(width);
+      lines.push({ ...run });
     }
   };
   for (const word of words) {
-    if (word.width <= maxWidth) {
-      appendRun(word.width, SPACE_WIDTH);
+    if (fits(word.width)) {
+      appendRun(word, ' ');
     } else {
-      lineWidths.push(0);
-      word.characterWidths.forEach(width => appendRun(width, 0));
+      lines.push(createRun(''));
+      [...word.text].forEach(character => appendRun(createRun(character), ''));
     }
   }
-  return lineWidths;
+  return lines;
 }
 
-function measureTexts(texts: Word[][], fontSize: number, width: number): Size {
+function measureBlock(texts: Run[][], fontSize: number, width: number): Size {
   const wrappedTexts = texts.map(words => wrapWords(words, width / fontSize));
   const lineCount = Math.max(0, ...wrappedTexts.map(lines => lines.length));
+  const lineWidths = wrappedTexts.flat().map(line => line.width);
   return {
-    width: Math.max(0, ...wrappedTexts.flat()) * fontSize,
+    width: Math.max(0, ...lineWidths) * fontSize,
     height: lineCount * fontSize * LINE_HEIGHT_RATIO,
   };
+}
+
+export function wrapText(
+  text: string,
+  fontSize: number,
+  width: number,
+): string[] {
+  return wrapWords(splitWords(text), width / fontSize).map(line => line.text);
 }
 
 /**
@@ -67,8 +80,8 @@ export function fitTexts(
   bounds: Size,
   { minFontSize, maxFontSize }: { minFontSize: number; maxFontSize: number },
 ): TextFit {
-  const measuredTexts = texts.map(measureWords);
-  const wordFontSizes = measuredTexts
+  const splitTexts = texts.map(splitWords);
+  const wordFontSizes = splitTexts
     .flat()
     .map(word => bounds.width / word.width)
     .filter(fontSize => fontSize >= MIN_UNBROKEN_FONT_SIZE);
@@ -76,10 +89,10 @@ export function fitTexts(
     minFontSize,
     Math.floor(Math.min(maxFontSize, ...wordFontSizes)),
   );
-  let size = measureTexts(measuredTexts, fontSize, bounds.width);
+  let size = measureBlock(splitTexts, fontSize, bounds.width);
   while (size.height > bounds.height && fontSize > minFontSize) {
     fontSize -= 1;
-    size = measureTexts(measuredTexts, fontSize, bounds.width);
+    size = measureBlock(splitTexts, fontSize, bounds.width);
   }
   return { fontSize, size };
 }

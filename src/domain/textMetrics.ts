@@ -16,17 +16,27 @@ const SYMBOL_WIDTH = 140;
 /** Covers kerning and pixel rounding. */
 const SAFETY_FACTOR = 1.03;
 
-function getCharacterWidth(character: string): number {
-  const code = character.codePointAt(0) ?? 0;
-  const fallbackWidth =
-    code < FIRST_SYMBOL_CODE ? OTHER_LETTER_WIDTH : SYMBOL_WIDTH;
-  return ASCII_WIDTHS[code - FIRST_ASCII_CODE] ?? fallbackWidth;
+function getAsciiWidth(character: string): number | undefined {
+  return ASCII_WIDTHS[character.charCodeAt(0) - FIRST_ASCII_CODE];
 }
 
-/** Returns an upper bound, in ems, for the width of each character of `text` in the button font. */
-export function measureCharacters(text: string): number[] {
-  const plainText = removeAccents(text).normalize('NFC').replace(/’/g, "'");
-  return [...plainText].map(
-    character => (getCharacterWidth(character) / 100) * SAFETY_FACTOR,
+function getNonAsciiWidth(character: string): number {
+  const baseCharacter = removeAccents(character).replace('’', "'");
+  if (baseCharacter === '') {
+    return 0;
+  }
+  const isLetter = character.charCodeAt(0) < FIRST_SYMBOL_CODE;
+  return (
+    getAsciiWidth(baseCharacter) ??
+    (isLetter ? OTHER_LETTER_WIDTH : SYMBOL_WIDTH)
   );
+}
+
+/** Returns an upper bound, in ems, for the width of `text` in the button font. */
+export function measureText(text: string): number {
+  let width = 0;
+  for (const character of text) {
+    width += getAsciiWidth(character) ?? getNonAsciiWidth(character);
+  }
+  return (width / 100) * SAFETY_FACTOR;
 }

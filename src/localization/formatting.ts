@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
+import type { SetupCounts } from '../domain/setup';
 
 const MAX_LISTED_NAME_COUNT = 12;
 
@@ -36,4 +37,14 @@ export function getVoiceInstallHelp(t: TFunction): string {
   return Platform.OS === 'android'
     ? t('settings.speech.installAndroid')
     : t('settings.speech.installIos');
+}
+
+export function formatSetupCounts(
+  t: TFunction,
+  { boardCount, buttonCount }: SetupCounts,
+) {
+  return {
+    boards: t('common.boardCount', { count: boardCount }),
+    buttons: t('common.buttonCount', { count: buttonCount }),
+  };
 }

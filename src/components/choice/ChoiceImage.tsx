@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Image, StyleSheet, View } from 'react-native';
 import type { ImageFile } from '../../domain/buttonDraft';
+import { IMAGE_RADIUS_RATIO } from '../../domain/choiceLayout';
 import { scaleToFit, type Size } from '../../domain/geometry';
 import { useServices } from '../../hooks/useServices';
 import { colors } from '../../styles/tokens';
@@ -57,7 +58,7 @@ export function ChoiceImage({
           // A black outline in a transparent picture needs a light backing.
           isOnDarkColor && styles.backing,
           size,
-          { borderRadius: shortSide * 0.09 },
+          { borderRadius: shortSide * IMAGE_RADIUS_RATIO },
         ]}
       >
         {hasFailed ? placeholder : picture}

@@ -15,6 +15,8 @@ export interface ConfirmOptions {
   /** Defaults to "Cancel"; null leaves only the confirming action. */
   cancelLabel?: string | null;
   isDestructive?: boolean;
+  /** Gives the emphasis to the cancelling action. */
+  isCancelPreferred?: boolean;
 }
 
 interface ConfirmDialogProps extends ConfirmOptions {
@@ -29,9 +31,11 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isCancelPreferred = false,
   onClose,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const emphasis = isDestructive ? 'danger' : 'primary';
   return (
     <Dialog
       icon={icon}
@@ -41,13 +45,13 @@ export function ConfirmDialog({
         <ActionRow>
           {cancelLabel !== null && (
             <ActionButton
-              variant="tonal"
+              variant={isCancelPreferred ? 'primary' : 'tonal'}
               label={cancelLabel ?? t('common.cancel')}
               onPress={() => onClose(false)}
             />
           )}
           <ActionButton
-            variant={isDestructive ? 'danger' : 'primary'}
+            variant={isCancelPreferred ? 'tonal' : emphasis}
             label={confirmLabel}
             onPress={() => onClose(true)}
           />

@@ -10,23 +10,29 @@ interface SettingsRowProps extends RowHeading {
   onPress(): void;
   /** False for a row that acts at once instead of leading somewhere. */
   hasChevron?: boolean;
+  /** Disables the row and replaces its hint. */
+  disabledReason?: string;
 }
 
 export function SettingsRow({
   value,
   onPress,
   hasChevron = true,
+  disabledReason,
   ...heading
 }: SettingsRowProps) {
+  const hint = disabledReason ?? heading.hint;
   return (
     <Touchable
       label={heading.label}
       accessibilityValue={{ text: value }}
-      accessibilityHint={heading.hint}
+      accessibilityHint={hint}
+      disabled={disabledReason !== undefined}
       onPress={onPress}
     >
       <RowContent
         {...heading}
+        hint={hint}
         detail={
           value !== undefined && (
             <AppText

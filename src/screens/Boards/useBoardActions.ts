@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components/dialogs/MenuDialog';
 import { type Board, getCopyName, hasFilledSlot } from '../../domain/board';
 import { useDialogs } from '../../hooks/useDialogs';
+import { useExport } from '../../hooks/useExport';
 import { useLock } from '../../hooks/useLock';
+import { usePrint } from '../../hooks/usePrint';
 import { useSave } from '../../hooks/useSave';
 import { useServices } from '../../hooks/useServices';
 import { duplicateBoard } from '../../store/boardThunks';
@@ -21,6 +23,8 @@ export function useBoardActions() {
   const dialogs = useDialogs();
   const save = useSave();
   const { requestLock } = useLock();
+  const { shareBoard } = useExport();
+  const printBoards = usePrint();
 
   function editBoard(board: Board) {
     navigation.navigate('BoardEditor', { boardId: board.id });
@@ -98,6 +102,16 @@ export function useBoardActions() {
           icon: 'lock-outline',
           label: t('boards.menu.lock'),
           onSelect: () => requestLock(board.id),
+        },
+        {
+          icon: 'printer-outline',
+          label: t('boards.menu.print'),
+          onSelect: () => printBoards([board]),
+        },
+        {
+          icon: 'share-variant-outline',
+          label: t('boards.menu.share'),
+          onSelect: () => shareBoard(board),
         },
         ...listMoveItems(board),
         {

@@ -6,6 +6,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SettingsSection } from '../../components/settings/SettingsSection';
 import { AccessSection } from './AccessSection';
+import { BackupSection } from './BackupSection';
 import { LockSection } from './LockSection';
 import { SpeechSection } from './SpeechSection';
 
@@ -25,6 +26,7 @@ export function SettingsScreen() {
           second={
             <>
               <AccessSection />
+              <BackupSection />
               <SettingsSection>
                 <SettingsRow
                   icon="information-outline"
