@@ -13,7 +13,7 @@ export type ReportProgress = (fraction: number) => Promise<void>;
 /** What a reader needs from the device. */
 export interface ImportContext {
   createId(): string;
-  /** `text` must be standard base64 without whitespace. */
+  /** Throws on, or skips, a character that is not base64. */
   decodeBase64(text: string): Uint8Array;
   reportProgress: ReportProgress;
   /** Resolves with the name of the stored file. */

@@ -1,5 +1,6 @@
 import type { Size } from '../../domain/geometry';
 import { MAX_IMAGE_PIXELS, MAX_MEDIA_BYTES } from '../limits';
+import { orientSize } from './imageSize';
 import {
   type AudioInfo,
   type ImageInfo,
@@ -23,8 +24,6 @@ export interface AcceptedMedia {
   description: MediaDescription;
 }
 
-const FIRST_TRANSPOSED_ORIENTATION = 5;
-
 function acceptImage(bytes: Uint8Array): AcceptedMedia | null {
   const info = inspectImage(bytes);
   if (!info) {
@@ -39,10 +38,7 @@ function acceptImage(bytes: Uint8Array): AcceptedMedia | null {
   } else if (width * height > MAX_IMAGE_PIXELS) {
     return null;
   }
-  const size =
-    orientation >= FIRST_TRANSPOSED_ORIENTATION
-      ? { width: height, height: width }
-      : { width, height };
+  const size = orientSize(info, orientation);
   return {
     bytes,
     description: { kind: 'image', format, mime, extension, ...size },

@@ -18,6 +18,8 @@ export interface ZipEntry {
   headerPosition: number;
 }
 
+export const STORED_METHOD = 0;
+
 const END_RECORD_SIGNATURE = 'PK\x05\x06';
 const END_RECORD_BYTES = 22;
 const MAX_COMMENT_BYTES = 0xffff;

@@ -6,12 +6,12 @@ import type { ByteSource, ReportProgress } from '../io';
 import {
   readDeclaredRange,
   readZipDirectory,
+  STORED_METHOD,
   type ZipEntry,
 } from './zipDirectory';
 
 export const LOCAL_HEADER_SIGNATURE = 'PK\x03\x04';
 const LOCAL_HEADER_BYTES = 30;
-const STORED_METHOD = 0;
 /** Deflate expands at most 1,032 times, so one slice yields at most 33 MB. */
 const INFLATE_SLICE_BYTES = 32 * 1024;
 

@@ -1,9 +1,11 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as computeCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 import {
   BYTES_PER_MEGABYTE,
   MAX_ARCHIVE_ENTRY_COUNT,
   MAX_ARCHIVE_MEGABYTES,
 } from '../limits';
+import { STORED_METHOD } from './zipDirectory';
 
 /** Fixed, because a zip cannot hold the date of a device whose clock is unset. */
 const ENTRY_DATE = '2020-01-01T12:00:00Z';
@@ -38,10 +40,16 @@ export function createZipWriter(write: (bytes: Uint8Array) => Promise<void>) {
           `Archive limit exceeded: entryCount ${entryCount}, byteCount ${byteCount}`,
         );
       }
-      const entry = new ZipPassThrough(name);
-      entry.mtime = ENTRY_DATE;
+      // ZipPassThrough would do the same with a CRC routine half as fast.
+      const entry: ZipInputFile = {
+        filename: name,
+        size: bytes.length,
+        crc: computeCrc32(bytes),
+        compression: STORED_METHOD,
+        mtime: ENTRY_DATE,
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata?.(null, bytes, true);
       await writePendingChunks();
     },
     async close(): Promise<void> {
