@@ -23,6 +23,10 @@ interface AutolinkingConfig {
   >;
 }
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function runReactNative(args: string[]): string {
   return execFileSync('npx', ['react-native', ...args], {
     encoding: 'utf8',
@@ -74,11 +78,13 @@ function checkBundle(platform: PlatformName, outputDirectory: string): void {
     '--dev=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${outputDirectory}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  const { sources }: { sources: string[] } = JSON.parse(
+  const { sections }: IndexSourceMap = JSON.parse(
     readFileSync(sourceMapPath, 'utf8'),
   );
+  const sources = sections.flatMap(section => section.map.sources);
   const forbiddenPaths = sources
     .map(source => relative('.', source).replaceAll('\\', '/'))
     .filter(path => FORBIDDEN_SOURCE.test(path));
