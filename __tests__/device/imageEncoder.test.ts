@@ -1,7 +1,7 @@
 import { native } from '../../test-utils/libraries/mockLibraries';
 import { imageEncoder } from '../../src/services/device/imageEncoder';
 import type { EncodingOptions } from '../../src/services/imageEncoder';
-import { createJpegFile } from '../../test-utils/imageFiles';
+import { createJpegBytes } from '../../test-utils/mediaBytes';
 import type { PixelRows } from '../../test-utils/libraries/FakeImages';
 import { addFile } from '../../test-utils/libraries/fs';
 
@@ -15,7 +15,7 @@ const OPTIONS: EncodingOptions = {
 
 function addPhoto(storedRows: PixelRows, orientation: number) {
   const size = { width: storedRows[0].length, height: storedRows.length };
-  addFile(SOURCE_PATH, createJpegFile(size, orientation));
+  addFile(SOURCE_PATH, createJpegBytes({ ...size, orientation }));
   native.images.storedRows = storedRows;
   native.images.uprightRows = UPRIGHT_ROWS;
 }

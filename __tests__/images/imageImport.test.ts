@@ -3,10 +3,11 @@ import { importImage } from '../../src/services/imageImport';
 import type { ImageSourceResult } from '../../src/services/imageSources';
 import { createServices } from '../../src/services/services';
 import { createFakeServices } from '../../test-utils/createFakeServices';
-import { createJpegFile, createPngFile } from '../../test-utils/imageFiles';
+import { createPngFile } from '../../test-utils/pngFile';
+import { createJpegBytes } from '../../test-utils/mediaBytes';
 
 const SMALL_SIZE = { width: 4, height: 3 };
-const PHOTO = createJpegFile({ width: 4032, height: 3024 });
+const PHOTO = createJpegBytes({ width: 4032, height: 3024 });
 const UNREADABLE = { status: 'failed', reason: 'unreadable' };
 
 function setUpImport(source: Uint8Array | ImageSourceResult) {
@@ -34,7 +35,7 @@ test('a large photo becomes a JPEG draft of 1024 px', async () => {
 });
 
 test('a small JPEG is re-encoded at its own size, which drops location data', async () => {
-  const { runImport, imageEncoder } = setUpImport(createJpegFile(SMALL_SIZE));
+  const { runImport, imageEncoder } = setUpImport(createJpegBytes(SMALL_SIZE));
 
   await runImport();
 
@@ -43,7 +44,7 @@ test('a small JPEG is re-encoded at its own size, which drops location data', as
 
 test('a rotated photo has the size at which it is displayed', async () => {
   const { runImport } = setUpImport(
-    createJpegFile({ width: 4032, height: 3024 }, 6),
+    createJpegBytes({ width: 4032, height: 3024, orientation: 6 }),
   );
 
   expect(await runImport()).toMatchObject({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { isOpaquePng } from '../../src/formats/media/pngOpacity';
-import { createPngFile } from '../../test-utils/imageFiles';
+import { createPngFile } from '../../test-utils/pngFile';
 
 const MAX_SIDE = 6;
 

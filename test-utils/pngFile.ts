@@ -80,36 +80,3 @@ export function createPngFile({
     ]),
   );
 }
-
-function createSegment(marker: number, data: Buffer): Buffer {
-  const length = encodeUint(data.length + 2, 2);
-  return Buffer.concat([Uint8Array.of(0xff, marker), length, data]);
-}
-
-/** Returns the segments of a JPEG with an EXIF `orientation`, without real pixel data. */
-export function createJpegFile(
-  { width, height }: Size,
-  orientation = 1,
-): Uint8Array {
-  const exif = Buffer.concat([
-    Buffer.from('Exif\0\0MM'),
-    Buffer.from('002a0000000800010112000300000001', 'hex'),
-    encodeUint(orientation, 2),
-    Buffer.alloc(6),
-  ]);
-  const frame = Buffer.concat([
-    Uint8Array.of(8),
-    encodeUint(height, 2),
-    encodeUint(width, 2),
-    Buffer.from('01011100', 'hex'),
-  ]);
-  return new Uint8Array(
-    Buffer.concat([
-      Buffer.from('ffd8', 'hex'),
-      createSegment(0xe1, exif),
-      createSegment(0xc0, frame),
-      createSegment(0xda, Buffer.from('010100003f00', 'hex')),
-      Buffer.from('00ffd9', 'hex'),
-    ]),
-  );
-}
