@@ -1,0 +1,16 @@
+appId: app.sayso
+---
+- runFlow: subflows/reuse-button.yaml
+- tapOn: Buttons
+- tapOn: Juice
+- runFlow: { file: subflows/scroll-and-tap.yaml, env: { LABEL: Delete button } }
+- assertVisible: It is on the boards .*Juice / Milk.*Juice / Park.*
+- tapOn: Delete
+- tapOn: Boards
+- tapOn: Juice / Milk
+- assertVisible: Milk
+- assertNotVisible: Juice
+- longPressOn: Exit
+- tapOn: Juice / Park
+- assertVisible: Park
+- assertNotVisible: Juice

@@ -1,0 +1,11 @@
+appId: app.sayso
+---
+- runFlow: subflows/create-board.yaml
+- longPressOn: Exit
+- tapOn: Settings
+- runFlow: { file: subflows/scroll-and-tap.yaml, env: { LABEL: Language.* } }
+- tapOn: Français
+- tapOn: Tableaux
+- assertVisible: Nouveau tableau
+- tapOn: Boutons
+- assertVisible: Juice

@@ -1,0 +1,5 @@
+appId: app.sayso
+---
+- launchApp:
+    clearState: true
+    clearKeychain: true

@@ -1,0 +1,6 @@
+appId: app.sayso
+---
+- scrollUntilVisible:
+    element: ${LABEL}
+    centerElement: true
+- tapOn: ${LABEL}
