@@ -40,10 +40,12 @@ export function CategoryRow({ selectedCategory, onSelect }: CategoryRowProps) {
           onPress={() => onSelect(category)}
           style={styles.tile}
         >
-          <Icon name={ICONS[category]} size={20} />
-          <AppText variant="caption" color={colors.primaryText}>
-            {t(`symbols.categories.${category}`)}
-          </AppText>
+          <Icon name={ICONS[category]} />
+          {category === selectedCategory && (
+            <AppText variant="caption" color={colors.primaryText}>
+              {t(`symbols.categories.${category}`)}
+            </AppText>
+          )}
         </OptionTile>
       ))}
     </OptionRow>

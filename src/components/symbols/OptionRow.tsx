@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { spacing } from '../../styles/tokens';
 
 interface OptionRowProps {
   label: string;
@@ -26,5 +25,5 @@ export function OptionRow({ label, role, children }: OptionRowProps) {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0 },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: 6 },
 });

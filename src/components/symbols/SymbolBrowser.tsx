@@ -44,6 +44,7 @@ export function SymbolBrowser({
     const { label, svg } = catalog.getSymbol(item, skinTone);
     return (
       <Touchable
+        role="button"
         label={label}
         onPress={() => onSelect(svg)}
         style={styles.tile}

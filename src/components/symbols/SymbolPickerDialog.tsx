@@ -47,7 +47,7 @@ export function SymbolPickerDialog({
 
   return (
     <Dialog
-      title={t('symbols.picker.title')}
+      title={t('media.sources.symbols')}
       hasList
       actions={!isWide && cancelButton}
     >

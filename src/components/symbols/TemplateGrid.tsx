@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TEMPLATES } from '../../domain/symbols/templates';
+import { useSymbolScale } from '../../hooks/useSymbolScale';
 import { useTemplateCreation } from '../../hooks/useTemplateCreation';
 import { cardShadow, colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
@@ -13,10 +14,12 @@ interface TemplateGridProps {
 }
 
 const FOUR_COLUMN_MIN_WIDTH = 620;
+const IMAGE_SIZE = 48;
 
 export function TemplateGrid({ onCreated }: TemplateGridProps) {
   const { t } = useTranslation();
   const { createBoard, isBusy } = useTemplateCreation(onCreated);
+  const scale = useSymbolScale();
   const [width, setWidth] = useState(0);
   const cellStyle =
     width < FOUR_COLUMN_MIN_WIDTH ? styles.halfCell : styles.quarterCell;
@@ -30,6 +33,7 @@ export function TemplateGrid({ onCreated }: TemplateGridProps) {
         const name = t(`symbols.templates.names.${template.key}`);
         return (
           <Touchable
+            role="button"
             key={template.key}
             label={name}
             disabled={isBusy}
@@ -41,7 +45,7 @@ export function TemplateGrid({ onCreated }: TemplateGridProps) {
                 <TemplateFace
                   key={buttonKey}
                   buttonKey={buttonKey}
-                  imageSize={48}
+                  imageSize={IMAGE_SIZE * scale}
                   style={styles.face}
                 />
               ))}
@@ -69,5 +73,5 @@ const styles = StyleSheet.create({
     ...cardShadow,
   },
   faces: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  face: { flexBasis: '40%', flexGrow: 1, height: 62 },
+  face: { flexBasis: '40%', flexGrow: 1, paddingVertical: 6 },
 });

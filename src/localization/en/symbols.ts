@@ -4,7 +4,6 @@ export const symbols = {
   loadFailed:
     "The symbols couldn't be loaded. Words and photos still work. Restart Sayso to try again.",
   picker: {
-    title: 'Symbols',
     search: 'Search symbols',
     loading: 'Loading symbols',
     category: 'Category',
@@ -39,8 +38,6 @@ export const symbols = {
     picture: 'Picture for choice {{position}}',
     otherPicture: 'Find another picture for choice {{position}}',
     sourceTitle: 'Find a picture',
-    photos: 'Photos',
-    paste: 'Paste',
     savedPicture: "Your button's picture",
     ownPicture: 'The picture you chose',
     textOnly: 'Text only',

@@ -1,17 +1,16 @@
 import type { Strings } from '../en';
 
 export const symbols: Strings['symbols'] = {
-  symbolLabel: 'Pictograma: {{label}}',
-  suggestions: 'Pictogramas sugeridos',
+  symbolLabel: 'Símbolo: {{label}}',
+  suggestions: 'Símbolos sugeridos',
   loadFailed:
-    'No se han podido cargar los pictogramas. Las palabras y las fotos siguen funcionando. Reinicia Sayso para volver a intentarlo.',
+    'No se han podido cargar los símbolos. Las palabras y las fotos siguen funcionando. Reinicia Sayso para volver a intentarlo.',
   picker: {
-    title: 'Pictogramas',
     search: 'Buscar una palabra',
-    loading: 'Cargando pictogramas',
+    loading: 'Cargando símbolos',
     category: 'Categoría',
     skinTone: 'Tono de piel',
-    noResults: 'No hay pictogramas',
+    noResults: 'No hay símbolos',
     noResultsHint:
       'Prueba con una palabra más sencilla o borra la búsqueda para verlos todos. Una foto del objeto también funciona muy bien.',
   },
@@ -41,8 +40,6 @@ export const symbols: Strings['symbols'] = {
     picture: 'Imagen de la opción {{position}}',
     otherPicture: 'Buscar otra imagen para la opción {{position}}',
     sourceTitle: 'Buscar una imagen',
-    photos: 'Fotos',
-    paste: 'Pegar',
     savedPicture: 'Imagen de tu botón',
     ownPicture: 'Imagen que has elegido',
     textOnly: 'Solo texto',

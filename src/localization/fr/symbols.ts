@@ -1,17 +1,16 @@
 import type { Strings } from '../en';
 
 export const symbols: Strings['symbols'] = {
-  symbolLabel: 'Pictogramme\u00A0: {{label}}',
-  suggestions: 'Pictogrammes suggérés',
+  symbolLabel: 'Symbole\u00A0: {{label}}',
+  suggestions: 'Symboles suggérés',
   loadFailed:
-    'Impossible de charger les pictogrammes. Les mots et les photos fonctionnent toujours. Relancez Sayso pour réessayer.',
+    'Impossible de charger les symboles. Les mots et les photos fonctionnent toujours. Relancez Sayso pour réessayer.',
   picker: {
-    title: 'Pictogrammes',
     search: 'Chercher un mot',
-    loading: 'Chargement des pictogrammes',
+    loading: 'Chargement des symboles',
     category: 'Catégorie',
     skinTone: 'Couleur de peau',
-    noResults: 'Aucun pictogramme trouvé',
+    noResults: 'Aucun symbole trouvé',
     noResultsHint:
       'Essayez un mot plus simple, ou effacez la recherche pour tout parcourir. Une photo de l’objet convient aussi très bien.',
   },
@@ -41,8 +40,6 @@ export const symbols: Strings['symbols'] = {
     picture: 'Image du choix {{position}}',
     otherPicture: 'Chercher une autre image pour le choix {{position}}',
     sourceTitle: 'Chercher une image',
-    photos: 'Photos',
-    paste: 'Coller',
     savedPicture: 'Image de votre bouton',
     ownPicture: 'Image que vous avez choisie',
     textOnly: 'Texte seul',

@@ -6,11 +6,13 @@ import { Icon } from '../../components/Icon';
 import { OptionTile } from '../../components/symbols/OptionTile';
 import { SymbolImage } from '../../components/symbols/SymbolImage';
 import type { ImageFile } from '../../domain/buttonDraft';
+import { isDarkColor } from '../../domain/color';
 import type { ButtonPlan, Picture } from '../../domain/symbols/buttonPlan';
 import type { SymbolCatalog } from '../../domain/symbols/catalog';
 import { useServices } from '../../hooks/useServices';
+import { useSymbolScale } from '../../hooks/useSymbolScale';
 import { resolveButton } from '../../services/buttonMedia';
-import { colors, radii } from '../../styles/tokens';
+import { colors, radii, spacing } from '../../styles/tokens';
 
 interface PictureOptionsProps {
   label: string;
@@ -35,6 +37,7 @@ export function PictureOptions({
 }: PictureOptionsProps) {
   const { t } = useTranslation();
   const { mediaLibrary } = useServices();
+  const imageSize = IMAGE_SIZE * useSymbolScale();
   const savedImage =
     savedButton && resolveButton(mediaLibrary, savedButton).image;
   const ownImage = picture?.kind === 'file' ? picture.image : null;
@@ -52,34 +55,46 @@ export function PictureOptions({
     tileLabel: string,
     image: ImageFile,
     tilePicture: Picture | null,
+    backgroundColor: string,
   ) {
     return (
       <OptionTile
         label={tileLabel}
         isSelected={picture === tilePicture}
         onPress={() => onSelect(tilePicture)}
-        style={styles.tile}
+        style={[styles.tile, { backgroundColor }]}
       >
         <ChoiceImage
           key={image.path}
           image={image}
-          bounds={{ width: IMAGE_SIZE, height: IMAGE_SIZE }}
-          isOnDarkColor={false}
+          bounds={{ width: imageSize, height: imageSize }}
+          isOnDarkColor={isDarkColor(backgroundColor)}
         />
       </OptionTile>
     );
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
-      {savedImage &&
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, { height: imageSize + spacing.lg }]}
+    >
+      {savedButton &&
+        savedImage &&
         renderImageTile(
           t('symbols.quickChoice.savedPicture'),
           savedImage,
           null,
+          savedButton.bgColor,
         )}
       {ownImage &&
-        renderImageTile(t('symbols.quickChoice.ownPicture'), ownImage, picture)}
+        renderImageTile(
+          t('symbols.quickChoice.ownPicture'),
+          ownImage,
+          picture,
+          colors.primaryTint,
+        )}
       {symbols.map(symbol => (
         <OptionTile
           key={symbol.id}
@@ -88,7 +103,7 @@ export function PictureOptions({
           onPress={() => onSelect({ kind: 'symbol', svg: symbol.svg })}
           style={styles.tile}
         >
-          <SymbolImage svg={symbol.svg} size={IMAGE_SIZE} />
+          <SymbolImage svg={symbol.svg} size={imageSize} />
         </OptionTile>
       ))}
       {Array.from({ length: symbolTileCount - symbols.length }, (_, index) => (
@@ -119,7 +134,7 @@ export function PictureOptions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  tile: { flex: 1, height: 58 },
+  tile: { flex: 1 },
   blankTile: {
     // Matches the padding and border of `OptionTile`, so that all tiles have one width.
     padding: 3,

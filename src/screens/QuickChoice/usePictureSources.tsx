@@ -34,17 +34,17 @@ export function usePictureSources(
       items: [
         {
           icon: 'emoticon-outline',
-          label: t('symbols.picker.title'),
+          label: t('media.sources.symbols'),
           onSelect: () => deliverImage(pickSymbol()),
         },
         {
           icon: 'image-outline',
-          label: t('symbols.quickChoice.photos'),
+          label: t('media.sources.photos'),
           onSelect: () => deliverImage(getImage('photos')),
         },
         {
           icon: 'clipboard-outline',
-          label: t('symbols.quickChoice.paste'),
+          label: t('media.sources.clipboard'),
           onSelect: () => deliverImage(getImage('clipboard')),
         },
       ],
