@@ -113,6 +113,12 @@ describe('an SVG that cannot be drawn is refused', () => {
     ['an unquoted attribute', wrapInSvg('<rect width=1/>')],
     ['a second root', wrapInSvg('') + wrapInSvg('')],
     ['a reference cycle', wrapInSvg('<g id="a"><use href="#a"/></g>')],
+    [
+      'a reference cycle through a style rule',
+      wrapInSvg(
+        '<style>.b{fill:url(#a)}</style><pattern id="a"><rect class="b"/></pattern>',
+      ),
+    ],
     ['references that multiply', wrapInSvg(doublingGroups.join(''))],
     ['deep nesting', wrapInSvg('<g>'.repeat(200) + '</g>'.repeat(200))],
     ['a word in path data', wrapInSvg('<path d="M0 0 NaN 1"/>')],
@@ -137,6 +143,18 @@ describe('the drawable form', () => {
     expect(parse(toDrawableSvg(ILLUSTRATOR_SVG))?.props.viewBox).toBe(
       '0 0 96 48',
     );
+  });
+
+  test('applies style rules by specificity, then by order', () => {
+    const css =
+      '<![CDATA[ #c{opacity:1} .a, .b{fill:red;opacity:0} /* x */ .a{fill:blue} rect{fill:none;stroke:red;x} ]]>';
+    const markup = wrapInSvg(
+      `<style type="text/css">${css}</style><rect id="c" class="a b" style="stroke:green"/>`,
+    );
+
+    expect(parse(toDrawableSvg(markup))?.children).toMatchObject([
+      { props: { style: { fill: 'blue', opacity: '1', stroke: 'green' } } },
+    ]);
   });
 
   test('shows the content of links and switches', () => {

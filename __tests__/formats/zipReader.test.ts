@@ -79,6 +79,7 @@ test.each([
     'an archive with a comment',
     joinBytes(zipSync({ a: content }).subarray(0, -2), [2, 0], 'hi'),
   ],
+  ['an entry with a long name', zipSync({ ['a'.repeat(600)]: content })],
   ['a Zip64 archive', convertToZip64(zipSync({ a: content }))],
 ])('reads %s', async (_, bytes) => {
   expect(Buffer.compare(await readFirstEntry(bytes), content)).toBe(0);

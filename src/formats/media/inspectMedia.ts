@@ -2,7 +2,7 @@ import { imageSize } from 'image-size';
 import { decodeUtf8Lossy } from '../utf8';
 import { type AudioFormat, readAudioFormat } from './audioStructure';
 import { type RasterStructure, readRasterStructure } from './rasterStructure';
-import { extractSvgElement, getSvgSize } from './svgMarkup';
+import { getSvgSize, toDrawableSvg } from './svgMarkup';
 import { isWellFormedSvg } from './svgStructure';
 
 export type ImageFormat = RasterStructure['format'] | 'svg';
@@ -75,7 +75,7 @@ function inspectRaster(bytes: Uint8Array): ImageInfo | null {
 }
 
 function inspectSvg(bytes: Uint8Array): ImageInfo | null {
-  const markup = extractSvgElement(decodeUtf8Lossy(bytes));
+  const markup = toDrawableSvg(decodeUtf8Lossy(bytes));
   const size = getSvgSize(markup);
   return size && isWellFormedSvg(markup)
     ? {

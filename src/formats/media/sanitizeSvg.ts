@@ -1,5 +1,5 @@
 import { decodeUtf8Lossy, encodeUtf8 } from '../utf8';
-import { toDrawableSvg } from './svgMarkup';
+import { extractSvgElement, toDrawableSvg } from './svgMarkup';
 
 const LOCAL_TARGET = String.raw`(?:#|data:(?:image/(?:png|jpe?g|gif|webp)|font/))`;
 const ATTRIBUTE_VALUE = String.raw`(?:"[^"]*"?|'[^']*'?|[^\s>]*)`;
@@ -21,6 +21,8 @@ const REPLACEMENTS = [
   ],
   [String.raw`\sattributeName\s*=\s*["'](?:\w+:)?href["']`, ''],
   [String.raw`\son[\w:-]+\s*=\s*${ATTRIBUTE_VALUE}`, ''],
+  // react-native-svg also takes this handler from a style.
+  [String.raw`\bon-?layout\s*:`, 'unused:'],
   [String.raw`<(?:\w+:)?script(?:[^<>]*/>|[^]*?(?:script\s*>|$))`, ''],
   [String.raw`<!ENTITY[^<>"']*\s(?:SYSTEM|PUBLIC)\s[^>]*>?`, ''],
   [String.raw`<\?xml-stylesheet[^>]*>?`, ''],
@@ -57,7 +59,7 @@ export function sanitizeSvg(bytes: Uint8Array): Uint8Array | null {
   const source = decodeUtf8Lossy(bytes);
   const sanitized = removeExternalReferences(source);
   const drawable = toDrawableSvg(sanitized);
-  const unescaped = decodeEscapes(drawable);
+  const unescaped = decodeEscapes(extractSvgElement(sanitized));
   const readings = new Set([
     sanitized,
     drawable,

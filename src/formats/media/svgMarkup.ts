@@ -1,4 +1,6 @@
 import type { Size } from '../../domain/geometry';
+import { getAttribute } from './svgAttributes';
+import { inlineSvgStyles } from './svgStyles';
 
 const DEFAULT_SIZE: Size = { width: 100, height: 100 };
 const PIXELS_PER_UNIT: Record<string, number> = {
@@ -46,14 +48,6 @@ export function extractSvgElement(source: string): string {
     .trim();
 }
 
-/** `name` is a regular expression. */
-export function getAttribute(tag: string, name: string): string | undefined {
-  const match = new RegExp(`\\s${name}\\s*=\\s*(?:"([^"]*)"|'([^']*)')`).exec(
-    tag,
-  );
-  return match?.[1] ?? match?.[2];
-}
-
 function parseLength(text = ''): number {
   const [, value, unit] = /^([\d.]+)([a-z]*)$/.exec(text.trim()) ?? [];
   return Number(value) * PIXELS_PER_UNIT[unit];
@@ -91,12 +85,12 @@ function addViewBox(rootTag: string): string {
 }
 
 /**
- * Returns a stored SVG as markup that react-native-svg can parse and scale. Its
- * parser throws on entity declarations, and it draws nothing inside `<switch>`
- * or `<a>`.
+ * Returns a stored SVG as markup that `SvgXml` can parse, colour and scale. It
+ * throws on entity declarations, ignores `<style>`, and draws nothing inside
+ * `<switch>` or `<a>`.
  */
 export function toDrawableSvg(source: string): string {
-  return extractSvgElement(source)
+  return inlineSvgStyles(extractSvgElement(source))
     .replace(/<(\/?)(?:switch|a)(?=[\s/>])/g, '<$1g')
     .replace(/<(\/?)foreignObject(?=[\s/>])/g, '<$1metadata')
     .replace(ROOT_TAG, addViewBox);

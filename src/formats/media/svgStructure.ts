@@ -1,4 +1,4 @@
-import { getAttribute } from './svgMarkup';
+import { getAttribute } from './svgAttributes';
 import { isValidPathData } from './svgPathData';
 
 /** react-native-svg recurses natively into nested and referenced elements. */
@@ -79,7 +79,7 @@ function hasValidGeometry({ name, attributes }: SvgElement): boolean {
   );
 }
 
-/** `markup` comes from `extractSvgElement` and starts with an `<svg>` tag. */
+/** `markup` comes from `toDrawableSvg` and starts with an `<svg>` tag. */
 export function isWellFormedSvg(markup: string): boolean {
   const elements = parseElements(markup);
   return (

@@ -28,22 +28,14 @@ export function getMediaPath(
 }
 
 function formatButton(button: Button, index: ArchiveIndex) {
-  const {
-    id,
-    createdAt,
-    updatedAt,
-    imageWidth,
-    imageHeight,
-    recordingMs,
-    nextBoardId,
-  } = button;
+  const { id, nextBoardId } = button;
   const extension: ButtonExtension = {
     id,
-    createdAt,
-    updatedAt,
-    imageWidth,
-    imageHeight,
-    recordingMs,
+    createdAt: button.createdAt,
+    updatedAt: button.updatedAt,
+    imageWidth: button.imageWidth,
+    imageHeight: button.imageHeight,
+    recordingMs: button.recordingMs,
   };
   return {
     id,

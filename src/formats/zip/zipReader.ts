@@ -12,6 +12,8 @@ import {
 
 export const LOCAL_HEADER_SIGNATURE = 'PK\x03\x04';
 const LOCAL_HEADER_BYTES = 30;
+/** Includes a usual name and extra field. */
+const EXPECTED_HEADER_BYTES = 512;
 /** Deflate expands at most 1,032 times, so one slice yields at most 33 MB. */
 const INFLATE_SLICE_BYTES = 32 * 1024;
 
@@ -33,25 +35,32 @@ export async function openZip(
     return reportProgress(Math.min(processedByteCount / source.size, 1));
   }
 
+  /** Reads the header and the data together, because each read is a native call. */
   async function readEntryData(entry: ZipEntry): Promise<Uint8Array> {
     const { headerPosition, compressedSize } = entry;
-    const header = await readDeclaredRange(
-      source,
-      headerPosition,
+    const availableLength = Math.max(
+      source.size - headerPosition,
       LOCAL_HEADER_BYTES,
     );
-    if (!hasTag(header, 0, LOCAL_HEADER_SIGNATURE)) {
+    const bytes = await readDeclaredRange(
+      source,
+      headerPosition,
+      Math.min(EXPECTED_HEADER_BYTES + compressedSize, availableLength),
+    );
+    if (!hasTag(bytes, 0, LOCAL_HEADER_SIGNATURE)) {
       throw new ImportError('damaged');
     }
-    const view = createDataView(header);
+    const view = createDataView(bytes);
     const headerLength =
       LOCAL_HEADER_BYTES + view.getUint16(26, true) + view.getUint16(28, true);
     await advanceProgress(headerLength);
-    return readDeclaredRange(
-      source,
-      headerPosition + headerLength,
-      compressedSize,
-    );
+    return headerLength + compressedSize <= bytes.length
+      ? bytes.subarray(headerLength, headerLength + compressedSize)
+      : readDeclaredRange(
+          source,
+          headerPosition + headerLength,
+          compressedSize,
+        );
   }
 
   async function inflateData(

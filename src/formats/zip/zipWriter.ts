@@ -49,7 +49,7 @@ export function createZipWriter(write: (bytes: Uint8Array) => Promise<void>) {
         mtime: ENTRY_DATE,
       };
       zip.add(entry);
-      entry.ondata?.(null, bytes, true);
+      entry.ondata?.(null, new Uint8Array(bytes), true);
       await writePendingChunks();
     },
     async close(): Promise<void> {
