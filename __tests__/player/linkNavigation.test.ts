@@ -107,3 +107,11 @@ test('scanning follows a link and continues on the new board', () => {
 
   expect(player.spokenTexts).toEqual(['More', 'Soup']);
 });
+
+test('a key pressed just before a link opens does not choose on the new board', () => {
+  const player = createPlayer({ scanMode: 'twoSwitches' });
+
+  player.key(' ').key('\n').wait(550).key('\n').wait(1000);
+
+  expect(player.spokenTexts).toEqual(['More']);
+});

@@ -8,10 +8,7 @@ import { SAMPLE_SETUP } from './sampleSetup';
 export async function openPlayer(page: Page, settings: Partial<Settings> = {}) {
   await openApp(page, { ...SAMPLE_SETUP, passcode: '1234', settings });
   if (!settings.locked) {
-    await page
-      .getByRole('button', { name: /^Drinks/ })
-      .first()
-      .click();
+    await getButton(page, 'Drinks').click();
   }
   await expect(getButton(page, 'Exit')).toBeVisible();
 }

@@ -1,56 +1,40 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import type { PlayerScheme } from '../../styles/playerTokens';
-import { radii } from '../../styles/tokens';
+import { RING_WIDTH } from './ButtonRing';
 
-export const RING_WIDTH = 8;
-export const RING_LINING_WIDTH = 5;
-const SETTLE_MS = 150;
-const START_SCALE = 0.98;
+const FADE_MS = 120;
+const START_OPACITY = 0.6;
 
 interface HighlightProps {
-  scheme: PlayerScheme;
-  /** How far the ring reaches outside the button. */
-  outset: number;
+  radius: number;
+  color: string;
 }
 
-/** A bright ring lined with the ground colour, so that it shows around a button of any colour. */
-export function Highlight({ scheme, outset }: HighlightProps) {
-  const scale = useSharedValue(START_SCALE);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+/** Visible from its first frame. Under Reduce Motion, Reanimated skips the fade. */
+export function Highlight({ radius, color }: HighlightProps) {
+  const opacity = useSharedValue(START_OPACITY);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(() => {
-    // Reanimated skips to the end value under Reduce Motion.
-    scale.set(withTiming(1, { duration: SETTLE_MS }));
-  }, [scale]);
+    opacity.set(withTiming(1, { duration: FADE_MS }));
+  }, [opacity]);
 
-  const radius = radii.playerButton + outset;
   return (
     <Animated.View
       testID="highlight"
       style={[
         styles.ring,
-        { inset: -outset, borderRadius: radius, borderColor: scheme.highlight },
+        { borderRadius: radius, borderColor: color },
         animatedStyle,
       ]}
-    >
-      <View
-        style={[
-          styles.lining,
-          { borderRadius: radius - RING_WIDTH, borderColor: scheme.ground },
-        ]}
-      />
-    </Animated.View>
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { position: 'absolute', borderWidth: RING_WIDTH },
-  lining: { flex: 1, margin: -0.5, borderWidth: RING_LINING_WIDTH },
+  ring: { flex: 1, borderWidth: RING_WIDTH },
 });

@@ -6,12 +6,18 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
+import type { Size } from '../../domain/geometry';
+import { radii } from '../../styles/tokens';
+import { computeOutline } from './outline';
 
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface HoldRingProps {
-  diameter: number;
+  size: Size;
+  /** Without it, a square `size` gives a circle. */
+  radius?: number;
+  strokeWidth: number;
   durationMs: number;
   color: string;
   trackColor: string;
@@ -19,18 +25,17 @@ interface HoldRingProps {
 
 /** Fills once, from its mount. It shows the remaining time, so it also runs under Reduce Motion. */
 export function HoldRing({
-  diameter,
+  size,
+  radius = radii.pill,
+  strokeWidth,
   durationMs,
   color,
   trackColor,
 }: HoldRingProps) {
-  const center = diameter / 2;
-  const trackWidth = diameter * 0.14;
-  const radius = center - trackWidth / 2;
-  const circumference = 2 * Math.PI * radius;
+  const { path, length } = computeOutline(size, radius, strokeWidth);
   const progress = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({
-    strokeDashoffset: circumference * (1 - progress.get()),
+    strokeDashoffset: length * (1 - progress.get()),
   }));
   useEffect(() => {
     progress.set(
@@ -42,16 +47,14 @@ export function HoldRing({
     );
   }, [progress, durationMs]);
 
-  const ring = { cx: center, cy: center, r: radius, fill: 'none' };
+  const ring = { d: path, strokeWidth, fill: 'none' };
   return (
-    <Svg testID="hold-ring" width={diameter} height={diameter}>
-      <Circle {...ring} stroke={trackColor} strokeWidth={trackWidth} />
-      <AnimatedCircle
+    <Svg testID="hold-ring" width={size.width} height={size.height}>
+      <Path {...ring} stroke={trackColor} />
+      <AnimatedPath
         {...ring}
         stroke={color}
-        strokeWidth={trackWidth * 0.65}
-        strokeDasharray={[circumference, circumference]}
-        transform={`rotate(-90 ${center} ${center})`}
+        strokeDasharray={[length, length]}
         animatedProps={animatedProps}
       />
     </Svg>

@@ -3,17 +3,16 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { ChoiceLayout } from '../../domain/choiceLayout';
 import type { Rect } from '../../domain/geometry';
 import type { SendPlayerEvent } from '../../hooks/player/usePlayerMachine';
-import type { PlayerScheme } from '../../styles/playerTokens';
+import { playerColors, type PlayerScheme } from '../../styles/playerTokens';
 import { ChoiceFace, type FaceContent } from '../choice/ChoiceFace';
-import { Highlight, RING_WIDTH } from './Highlight';
+import { ButtonRing, RING_WIDTH } from './ButtonRing';
+import { Highlight } from './Highlight';
 import { HoldRing } from './HoldRing';
 import { getRectStyle } from './rectStyle';
 import { ScanMarker } from './ScanMarker';
 
 /** Keeps the ring clear of a caption. */
 const CAPTIONED_OUTSET = 3;
-const HOLD_RING_RATIO = 0.7;
-const MAX_HOLD_RING_DIAMETER = 220;
 
 interface LiveSlotProps {
   slotIndex: number;
@@ -46,8 +45,9 @@ export const LiveSlot = memo(function LiveSlotView({
   send,
 }: LiveSlotProps) {
   const isFilled = content !== null;
-  const { size } = choiceLayout;
   const outset = caption === undefined ? RING_WIDTH : CAPTIONED_OUTSET;
+  const ring = { buttonSize: choiceLayout.size, groundColor: scheme.ground };
+  const innerOutset = isHighlighted ? outset - RING_WIDTH : outset;
   const activate = () => send({ type: 'activation', target: slotIndex });
 
   return (
@@ -71,26 +71,38 @@ export const LiveSlot = memo(function LiveSlotView({
             layout={choiceLayout}
             variant="player"
           />
-          {isHighlighted && <Highlight scheme={scheme} outset={outset} />}
+          {isHighlighted && (
+            <ButtonRing
+              {...ring}
+              outset={outset}
+              renderRing={({ radius }) => (
+                <Highlight radius={radius} color={scheme.highlight} />
+              )}
+            />
+          )}
           {isMarked && (
-            <ScanMarker
-              buttonSize={size}
-              scheme={scheme}
-              outset={isHighlighted ? outset - RING_WIDTH : outset}
+            <ButtonRing
+              {...ring}
+              outset={innerOutset}
+              renderRing={shape => (
+                <ScanMarker {...shape} groundColor={scheme.ground} />
+              )}
             />
           )}
           {holdMs !== null && (
-            <View style={styles.holdRing}>
-              <HoldRing
-                diameter={Math.min(
-                  Math.min(size.width, size.height) * HOLD_RING_RATIO,
-                  MAX_HOLD_RING_DIAMETER,
-                )}
-                durationMs={holdMs}
-                color={scheme.highlight}
-                trackColor={scheme.ground}
-              />
-            </View>
+            <ButtonRing
+              {...ring}
+              outset={innerOutset}
+              renderRing={shape => (
+                <HoldRing
+                  {...shape}
+                  strokeWidth={RING_WIDTH}
+                  durationMs={holdMs}
+                  color={playerColors.marker}
+                  trackColor={playerColors.holdTrack}
+                />
+              )}
+            />
           )}
         </View>
       )}
@@ -100,10 +112,4 @@ export const LiveSlot = memo(function LiveSlotView({
 
 const styles = StyleSheet.create({
   content: { pointerEvents: 'none' },
-  holdRing: {
-    position: 'absolute',
-    inset: 0,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

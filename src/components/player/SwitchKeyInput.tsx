@@ -14,7 +14,8 @@ export function SwitchKeyInput({ send }: SwitchKeyInputProps) {
   return (
     <TextInput
       ref={inputRef}
-      aria-label={t('player.switchInput')}
+      accessibilityLabel={t('player.switchInput')}
+      accessibilityHint={t('player.switchInputHint')}
       value=""
       autoFocus
       showSoftInputOnFocus={false}

@@ -54,6 +54,7 @@ function restart(transition: Transition): void {
   const { state, context, nowMs } = transition;
   state.touch = detachContacts(state.touch);
   state.exit = context.isActive ? state.exit : INITIAL_EXIT_STATE;
+  state.key = { ...state.key, isDeferred: false };
   state.choice = null;
   state.lastActivityMs = nowMs;
   resumeScan(transition);

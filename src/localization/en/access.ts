@@ -29,9 +29,6 @@ export const access = {
     holdTime: 'Hold time',
     ignoreInterval: 'Ignore repeat presses',
     ignoreIntervalHint: 'A longer time helps with a tremor.',
-    finishSpeaking: 'Finish speaking first',
-    finishSpeakingHint: 'Ignores presses until the sound ends.',
-    vibrate: 'Vibrate on press',
   },
   scanning: {
     title: 'Switch scanning',
@@ -53,8 +50,6 @@ export const access = {
         'To move: the left half of the screen, Space or 1. To choose: the right half, Enter or 2.',
     },
     stepTime: 'Time on each button',
-    preview: 'Spoken preview',
-    previewHint: 'Names each choice in a different voice.',
     screenReaderNotice: 'Scanning stays off while the screen reader is on.',
     systemSwitchNotice:
       'Already using Switch Control or Switch Access? Leave this off: they work with Sayso as it is.',
@@ -68,11 +63,31 @@ export const access = {
       blackYellow: 'Yellow on black',
       blackRed: 'Red on black',
     },
-    stack: 'Stack two buttons',
-    stackHint: 'Top and bottom when the screen is upright.',
-    wideGap: 'Wider gap',
-    wideGapHint: 'More space between buttons.',
-    keepHighlight: 'Keep the highlight',
-    keepHighlightHint: 'It stays until the next choice.',
+  },
+  switches: {
+    finishesSpeakingFirst: {
+      label: 'Finish speaking first',
+      hint: 'Ignores presses until the sound ends.',
+    },
+    vibratesOnPress: {
+      label: 'Vibrate on press',
+      hint: 'A short buzz confirms each choice.',
+    },
+    speaksScanPreview: {
+      label: 'Spoken preview',
+      hint: 'Names each choice in a different voice.',
+    },
+    stacksTwoButtons: {
+      label: 'Stack two buttons',
+      hint: 'Top and bottom when the screen is upright.',
+    },
+    hasWideGap: {
+      label: 'Wider gap',
+      hint: 'More space between buttons.',
+    },
+    keepsHighlight: {
+      label: 'Keep the highlight',
+      hint: 'It stays until the next choice.',
+    },
   },
 };

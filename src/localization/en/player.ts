@@ -4,5 +4,6 @@ export const player = {
   pictureLabel: 'Picture {{boardName}}',
   numberedPicture: 'Picture {{position}}',
   switchInput: 'Switch input',
+  switchInputHint: 'Receives the keys that a Bluetooth switch sends.',
   captions: { first: 'First', then: 'Then', finally: 'Finally' },
 };

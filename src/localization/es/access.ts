@@ -27,9 +27,6 @@ export const access: Strings['access'] = {
     holdTime: 'Tiempo de pulsación',
     ignoreInterval: 'Ignorar toques repetidos',
     ignoreIntervalHint: 'Un tiempo más largo ayuda si hay temblor.',
-    finishSpeaking: 'Terminar de hablar primero',
-    finishSpeakingHint: 'Ignora los toques hasta que acaba el sonido.',
-    vibrate: 'Vibrar al pulsar',
   },
   scanning: {
     title: 'Barrido',
@@ -55,8 +52,6 @@ export const access: Strings['access'] = {
         'Para avanzar: mitad izquierda de la pantalla, Espacio o 1. Para elegir: mitad derecha, Intro o 2.',
     },
     stepTime: 'Tiempo en cada botón',
-    preview: 'Aviso hablado',
-    previewHint: 'Nombra cada opción con una voz distinta.',
     screenReaderNotice:
       'El barrido no funciona mientras el lector de pantalla está activado.',
     systemSwitchNotice:
@@ -71,11 +66,31 @@ export const access: Strings['access'] = {
       blackYellow: 'Amarillo sobre negro',
       blackRed: 'Rojo sobre negro',
     },
-    stack: 'Apilar dos botones',
-    stackHint: 'Uno sobre otro con la pantalla en vertical.',
-    wideGap: 'Más separación',
-    wideGapHint: 'Más espacio entre los botones.',
-    keepHighlight: 'Mantener el resaltado',
-    keepHighlightHint: 'Se queda hasta la siguiente elección.',
+  },
+  switches: {
+    finishesSpeakingFirst: {
+      label: 'Terminar de hablar primero',
+      hint: 'Ignora los toques hasta que acaba el sonido.',
+    },
+    vibratesOnPress: {
+      label: 'Vibrar al pulsar',
+      hint: 'Una breve vibración confirma cada elección.',
+    },
+    speaksScanPreview: {
+      label: 'Aviso hablado',
+      hint: 'Nombra cada opción con una voz distinta.',
+    },
+    stacksTwoButtons: {
+      label: 'Apilar dos botones',
+      hint: 'Uno sobre otro con la pantalla en vertical.',
+    },
+    hasWideGap: {
+      label: 'Más separación',
+      hint: 'Más espacio entre los botones.',
+    },
+    keepsHighlight: {
+      label: 'Mantener el resaltado',
+      hint: 'Se queda hasta la siguiente elección.',
+    },
   },
 };

@@ -6,5 +6,6 @@ export const player: Strings['player'] = {
   pictureLabel: 'Imagen {{boardName}}',
   numberedPicture: 'Imagen {{position}}',
   switchInput: 'Entrada del pulsador',
+  switchInputHint: 'Recibe las teclas que envía un pulsador Bluetooth.',
   captions: { first: 'Primero', then: 'Después', finally: 'Por último' },
 };

@@ -31,9 +31,6 @@ export const access: Strings['access'] = {
     holdTime: 'Durée d’appui',
     ignoreInterval: 'Ignorer les appuis répétés',
     ignoreIntervalHint: 'Un délai plus long aide en cas de tremblements.',
-    finishSpeaking: 'Finir de parler d’abord',
-    finishSpeakingHint: 'Ignore les appuis jusqu’à la fin du son.',
-    vibrate: 'Vibrer à l’appui',
   },
   scanning: {
     title: 'Défilement',
@@ -59,8 +56,6 @@ export const access: Strings['access'] = {
         'Pour avancer : moitié gauche de l’écran, Espace ou 1. Pour valider : moitié droite, Entrée ou 2.',
     },
     stepTime: 'Temps sur chaque bouton',
-    preview: 'Annonce vocale',
-    previewHint: 'Annonce chaque choix d’une voix différente.',
     screenReaderNotice:
       'Le défilement reste désactivé tant que le lecteur d’écran est actif.',
     systemSwitchNotice:
@@ -75,11 +70,31 @@ export const access: Strings['access'] = {
       blackYellow: 'Jaune sur noir',
       blackRed: 'Rouge sur noir',
     },
-    stack: 'Empiler deux boutons',
-    stackHint: 'L’un au-dessus de l’autre quand l’écran est vertical.',
-    wideGap: 'Écart plus large',
-    wideGapHint: 'Plus d’espace entre les boutons.',
-    keepHighlight: 'Garder le contour',
-    keepHighlightHint: 'Il reste jusqu’au choix suivant.',
+  },
+  switches: {
+    finishesSpeakingFirst: {
+      label: 'Finir de parler d’abord',
+      hint: 'Ignore les appuis jusqu’à la fin du son.',
+    },
+    vibratesOnPress: {
+      label: 'Vibrer à l’appui',
+      hint: 'Une brève vibration confirme chaque choix.',
+    },
+    speaksScanPreview: {
+      label: 'Annonce vocale',
+      hint: 'Annonce chaque choix d’une voix différente.',
+    },
+    stacksTwoButtons: {
+      label: 'Empiler deux boutons',
+      hint: 'L’un au-dessus de l’autre quand l’écran est vertical.',
+    },
+    hasWideGap: {
+      label: 'Écart plus large',
+      hint: 'Plus d’espace entre les boutons.',
+    },
+    keepsHighlight: {
+      label: 'Garder le contour',
+      hint: 'Il reste jusqu’au choix suivant.',
+    },
   },
 };

@@ -6,5 +6,6 @@ export const player: Strings['player'] = {
   pictureLabel: 'Image {{boardName}}',
   numberedPicture: 'Image {{position}}',
   switchInput: 'Entrée du contacteur',
+  switchInputHint: 'Reçoit les touches envoyées par un contacteur Bluetooth.',
   captions: { first: 'D’abord', then: 'Ensuite', finally: 'Enfin' },
 };

@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { AccessPage } from '../../components/player/AccessPage';
+import { AccessSwitchRow } from '../../components/player/AccessSwitchRow';
 import { ModeOptions } from '../../components/player/ModeOptions';
 import { SettingsSection } from '../../components/settings/SettingsSection';
-import { SwitchRow } from '../../components/settings/SwitchRow';
 import { COLOR_SCHEMES } from '../../domain/settings';
 import { useSettings } from '../../hooks/useSettings';
 import type { StackScreenProps } from '../../navigation/routes';
 import { playerSchemes } from '../../styles/playerTokens';
 import { SchemeSample } from './SchemeSample';
+
+const SWITCH_NAMES = [
+  'stacksTwoButtons',
+  'hasWideGap',
+  'keepsHighlight',
+] as const;
 
 export function DisplaySettingsScreen({
   navigation,
@@ -33,30 +39,14 @@ export function DisplaySettingsScreen({
         })}
       />
       <SettingsSection>
-        <SwitchRow
-          icon="view-agenda-outline"
-          tone="access"
-          label={t('access.display.stack')}
-          hint={t('access.display.stackHint')}
-          isOn={settings.stacksTwoButtons}
-          onChange={stacksTwoButtons => changeSettings({ stacksTwoButtons })}
-        />
-        <SwitchRow
-          icon="arrow-expand-horizontal"
-          tone="access"
-          label={t('access.display.wideGap')}
-          hint={t('access.display.wideGapHint')}
-          isOn={settings.hasWideGap}
-          onChange={hasWideGap => changeSettings({ hasWideGap })}
-        />
-        <SwitchRow
-          icon="square-rounded-outline"
-          tone="access"
-          label={t('access.display.keepHighlight')}
-          hint={t('access.display.keepHighlightHint')}
-          isOn={settings.keepsHighlight}
-          onChange={keepsHighlight => changeSettings({ keepsHighlight })}
-        />
+        {SWITCH_NAMES.map(name => (
+          <AccessSwitchRow
+            key={name}
+            name={name}
+            settings={settings}
+            onChange={changeSettings}
+          />
+        ))}
       </SettingsSection>
     </AccessPage>
   );

@@ -11,7 +11,8 @@ import type { SendPlayerEvent } from '../../hooks/player/usePlayerMachine';
 import { playerColors } from '../../styles/playerTokens';
 import { cardShadow, colors, radii, spacing } from '../../styles/tokens';
 
-const HINT_RING_DIAMETER = 22;
+const HINT_RING_SIZE = { width: 22, height: 22 };
+const RING_STROKE_WIDTH = 4;
 
 interface ExitControlProps {
   rect: Rect;
@@ -41,7 +42,8 @@ export const ExitControl = memo(function ExitControlView({
           <View style={styles.hint}>
             {isHolding && (
               <HoldRing
-                diameter={HINT_RING_DIAMETER}
+                size={HINT_RING_SIZE}
+                strokeWidth={RING_STROKE_WIDTH}
                 durationMs={EXIT_HOLD_MS}
                 color={colors.primary}
                 trackColor={colors.primaryTint}
@@ -74,7 +76,8 @@ export const ExitControl = memo(function ExitControlView({
         {isHolding && (
           <View style={styles.layer}>
             <HoldRing
-              diameter={rect.width}
+              size={rect}
+              strokeWidth={RING_STROKE_WIDTH}
               durationMs={EXIT_HOLD_MS}
               color={playerColors.caption}
               trackColor={playerColors.holdTrack}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { AccessPage } from '../../components/player/AccessPage';
+import { AccessSwitchRow } from '../../components/player/AccessSwitchRow';
 import { DurationRow } from '../../components/player/DurationRow';
 import { ModeOptions } from '../../components/player/ModeOptions';
 import { SettingsSection } from '../../components/settings/SettingsSection';
-import { SwitchRow } from '../../components/settings/SwitchRow';
 import { SCAN_MODES, SCAN_STEP_RANGE_MS } from '../../domain/settings';
 import { useIsScreenReaderEnabled } from '../../hooks/player/useIsScreenReaderEnabled';
 import { useSettings } from '../../hooks/useSettings';
@@ -53,15 +53,10 @@ export function ScanningSettingsScreen({
               onChange={scanStepMs => changeSettings({ scanStepMs })}
             />
           )}
-          <SwitchRow
-            icon="ear-hearing"
-            tone="access"
-            label={t('access.scanning.preview')}
-            hint={t('access.scanning.previewHint')}
-            isOn={settings.speaksScanPreview}
-            onChange={speaksScanPreview =>
-              changeSettings({ speaksScanPreview })
-            }
+          <AccessSwitchRow
+            name="speaksScanPreview"
+            settings={settings}
+            onChange={changeSettings}
           />
         </SettingsSection>
       )}

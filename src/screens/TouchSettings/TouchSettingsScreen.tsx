@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { AccessPage } from '../../components/player/AccessPage';
+import { AccessSwitchRow } from '../../components/player/AccessSwitchRow';
 import { DurationRow } from '../../components/player/DurationRow';
 import { ModeOptions } from '../../components/player/ModeOptions';
 import { SettingsSection } from '../../components/settings/SettingsSection';
-import { SwitchRow } from '../../components/settings/SwitchRow';
 import {
   ACTIVATION_MODES,
   HOLD_RANGE_MS,
@@ -57,22 +57,15 @@ export function TouchSettingsScreen({
           rangeMs={IGNORE_INTERVAL_RANGE_MS}
           onChange={ignoreIntervalMs => changeSettings({ ignoreIntervalMs })}
         />
-        <SwitchRow
-          icon="account-voice"
-          tone="access"
-          label={t('access.touch.finishSpeaking')}
-          hint={t('access.touch.finishSpeakingHint')}
-          isOn={settings.finishesSpeakingFirst}
-          onChange={finishesSpeakingFirst =>
-            changeSettings({ finishesSpeakingFirst })
-          }
+        <AccessSwitchRow
+          name="finishesSpeakingFirst"
+          settings={settings}
+          onChange={changeSettings}
         />
-        <SwitchRow
-          icon="vibrate"
-          tone="access"
-          label={t('access.touch.vibrate')}
-          isOn={settings.vibratesOnPress}
-          onChange={vibratesOnPress => changeSettings({ vibratesOnPress })}
+        <AccessSwitchRow
+          name="vibratesOnPress"
+          settings={settings}
+          onChange={changeSettings}
         />
       </SettingsSection>
     </AccessPage>
