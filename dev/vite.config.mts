@@ -12,7 +12,7 @@ const MODULE_TYPES = { '.js': 'jsx' } as const;
 
 const WORKLET_LIBRARY_FILE =
   /node_modules\/react-native-(reanimated|worklets|gesture-handler|keyboard-controller)\/.*\.js$/;
-const WORKLET_CALL = /useAnimated|useDerivedValue|Gesture\(|with[A-Z]|worklet/;
+const WORKLET_CODE = /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue)\(/;
 
 /** Runs the Babel plugin that Reanimated needs, as Metro does for the phone. */
 function createWorkletsPlugin(): Plugin {
@@ -21,10 +21,8 @@ function createWorkletsPlugin(): Plugin {
     enforce: 'pre',
     async transform(code, id) {
       const isAppFile = /\.tsx?$/.test(id) && !id.includes('node_modules');
-      const needsPlugin = isAppFile
-        ? WORKLET_CALL.test(code)
-        : WORKLET_LIBRARY_FILE.test(id);
-      if (!needsPlugin) {
+      const isCandidate = isAppFile || WORKLET_LIBRARY_FILE.test(id);
+      if (!isCandidate || !WORKLET_CODE.test(code)) {
         return null;
       }
       const result = await transformAsync(code, {
@@ -69,7 +67,10 @@ export default defineConfig(({ mode }) => {
     },
     build: {
       chunkSizeWarningLimit: 6000,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        checks: { moduleLevelDirective: false, bundlerTimings: false },
+      },
     },
     server: { host: '127.0.0.1' },
     preview: { host: '127.0.0.1' },

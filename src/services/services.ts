@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioRecorder } from './audioRecorder';
 import type { Base64Codec } from './base64';
@@ -42,10 +43,8 @@ export interface Services extends PlatformServices {
 export function createServices(platform: PlatformServices): Services {
   return {
     ...platform,
-    mediaLibrary: createMediaLibrary(
-      platform.fileSystem,
-      platform.cryptography.createId(),
-    ),
+    // `nanoid` keeps the cryptography library off the launch path.
+    mediaLibrary: createMediaLibrary(platform.fileSystem, nanoid()),
     playback: createPlayback(platform.speech, platform.audioPlayer),
   };
 }
