@@ -102,6 +102,7 @@ describe('suggestions', () => {
     ['face', '1F480'],
     ['angry', '1F92C'],
     ['cooking', '1F52A'],
+    ['po', '1F4A9'],
   ])('"%s" does not find the restricted symbol %s', async (text, id) => {
     expect((await search('en', text)).symbolIds).not.toContain(id);
   });

@@ -53,7 +53,7 @@ export function getEmojiKey(emoji: string): string {
   return emoji.replaceAll('\uFE0F', '');
 }
 
-/** Rude, frightening, adult and prohibiting pictures. Only their full name finds them. */
+/** Rude, frightening, adult and prohibiting pictures. Only a whole name or vocabulary term finds them. */
 const RESTRICTED_EMOJIS = new Set(
   `🖕 🤬 😈 👿 💀 ☠ 👹 👺 🤡 🧟 🧟‍♂ 🧟‍♀ 🧛 🧛‍♂ 🧛‍♀ 🧌 😵 🥴 🫦 💋 💩 👙 🏩 🔞 🎰
    🔪 🗡 ⚔ 🔫 💣 🧨 🪓 ⚰ ⚱ 🪦 🩸 🫀 💉 🚬 ☢ ☣ 🏴‍☠ 🪤

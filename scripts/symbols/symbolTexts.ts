@@ -75,11 +75,9 @@ function listEmojiTerms(
     symbolId: id,
     phraseWeight: LABEL_WEIGHT,
     wordWeight: wordCount > 1 ? LABEL_WORD_WEIGHT - penalty : LABEL_WEIGHT,
-    isConfident: CONCRETE_CATEGORIES.some(name => name === category),
+    isConfident:
+      !isRestricted && CONCRETE_CATEGORIES.some(name => name === category),
   };
-  if (isRestricted) {
-    return [{ ...labelTerm, wordWeight: 0, isConfident: false }];
-  }
   const keywordTerms = tags.map(text => ({
     text,
     symbolId: id,
@@ -131,8 +129,11 @@ export function buildSymbolTexts(
     );
   }
 
-  return {
-    labels,
-    index: buildSearchIndex([...vocabularyTerms, ...emojiTerms], language),
-  };
+  const restrictedIds = new Set(
+    sources.filter(source => source.isRestricted).map(source => source.id),
+  );
+  const terms = [...vocabularyTerms, ...emojiTerms].map(term =>
+    restrictedIds.has(term.symbolId) ? { ...term, wordWeight: 0 } : term,
+  );
+  return { labels, index: buildSearchIndex(terms, language) };
 }
