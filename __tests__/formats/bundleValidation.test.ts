@@ -80,7 +80,7 @@ describe('a valid bundle', () => {
     });
 
     expect(device.takeSnapshot().paths).toEqual([
-      expect.stringMatching(/^\/documents\/media\/[\da-f-]+\.png$/),
+      expect.stringMatching(/^\/documents\/media\/[\w-]+-\d+\.png$/),
     ]);
   });
 

@@ -133,7 +133,7 @@ describe('media', () => {
 
     expect(device.readMedia(buttons[0].imageUri)).toEqual(png);
     expect(device.takeSnapshot().paths).toEqual([
-      expect.stringMatching(/^\/documents\/media\/[\da-f-]+\.png$/),
+      expect.stringMatching(/^\/documents\/media\/[\w-]+-\d+\.png$/),
     ]);
   }
 

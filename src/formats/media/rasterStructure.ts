@@ -1,5 +1,5 @@
-import { buf as computeCrc32 } from 'crc-32';
 import { createDataView, hasTag, readTag } from '../bytes';
+import { computeCrc32 } from '../crc32';
 
 export interface RasterStructure {
   format: 'jpeg' | 'png' | 'gif' | 'webp';

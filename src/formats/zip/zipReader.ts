@@ -1,6 +1,6 @@
-import { buf as computeCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 import { createDataView, hasTag } from '../bytes';
+import { computeCrc32 } from '../crc32';
 import { ImportError } from '../importError';
 import type { ByteSource, ReportProgress } from '../io';
 import {
