@@ -35,5 +35,6 @@ export function createBrowserScreenReader(): ScreenReader {
     announce(message) {
       liveRegion.ariaLabel = message;
     },
+    moveFocus: element => element.focus(),
   };
 }

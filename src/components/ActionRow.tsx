@@ -16,5 +16,5 @@ export function ActionRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '38%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
 });

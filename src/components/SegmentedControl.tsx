@@ -31,7 +31,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { minWidth: `${90 / options.length}%` },
+              { minWidth: `${99 / options.length}%` },
               isSelected && styles.selectedSegment,
             ]}
           >
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control - 3,
   },
   selectedSegment: { backgroundColor: colors.primary },

@@ -72,7 +72,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
         />
         {isFocused && maxCodePoints !== Infinity && (
           <AppText
@@ -118,6 +118,11 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: 18,
     color: colors.text,
+  },
+  multilineInput: {
+    minHeight: 72,
+    paddingTop: spacing.md,
+    verticalAlign: 'top',
   },
   counter: { paddingRight: spacing.md },
 });

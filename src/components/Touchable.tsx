@@ -1,4 +1,6 @@
+import { createContext, type RefObject, useContext, useRef } from 'react';
 import {
+  type HostInstance,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -14,6 +16,13 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
+export type ControlRef = RefObject<HostInstance | null>;
+
+/** Told of each press, so that focus can return to the control that opened a dialog. */
+export const PressObserverContext = createContext<
+  (control: ControlRef) => void
+>(() => {});
+
 /** The base of every control: a role, a label, a 48 pt target and press feedback. */
 export function Touchable({
   label,
@@ -21,12 +30,16 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps) {
+  const controlRef = useRef<HostInstance>(null);
+  const reportPress = useContext(PressObserverContext);
   return (
     <Pressable
+      ref={controlRef}
       role="button"
       aria-label={label}
       {...pressableProps}
       onPress={() => {
+        reportPress(controlRef);
         onPress();
       }}
       style={({ pressed }) => [

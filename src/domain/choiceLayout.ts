@@ -1,10 +1,21 @@
 import { scaleToFit, type Size } from './geometry';
 import { fitTexts, LINE_HEIGHT_RATIO, type TextFit } from './textFit';
+import { measureText } from './textMetrics';
 
 /** From this width-to-height ratio, the picture goes beside the text. */
 const ROW_ASPECT_RATIO = 1.8;
 /** The largest share of a button that text takes from a picture. */
 const MAX_TEXT_SHARE = { column: 0.45, row: 0.55 };
+/** The largest font size as a share of the content's height, or for `narrowColumn` its width. */
+const MAX_FONT_SHARE = {
+  column: 0.16,
+  narrowColumn: 0.3,
+  row: 0.22,
+  textOnly: 0.4,
+};
+const MIN_ONE_LINE_FONT_RATIO = 0.75;
+const PADDING_SHARE = 0.065;
+const MAX_PADDING = 28;
 const MIN_THUMBNAIL_FONT_SIZE = 10;
 
 /** A picture's corner radius as a share of its short side. */
@@ -35,15 +46,34 @@ interface ArrangementInput {
   contentSize: Size;
   gap: number;
   images: Size[];
-  fitInto(bounds: Size, maxFontSize: number): TextFit;
+  texts: string[];
+  minFontSize: number;
+}
+
+/** Fits text next to a picture. A slightly smaller font on one line leaves the picture more room. */
+function fitCaptions(
+  { texts, minFontSize }: ArrangementInput,
+  bounds: Size,
+  fontSizeLimit: number,
+): TextFit {
+  const oneLineFontSize = bounds.width / Math.max(...texts.map(measureText));
+  const maxFontSize =
+    oneLineFontSize >= fontSizeLimit * MIN_ONE_LINE_FONT_RATIO
+      ? Math.min(oneLineFontSize, fontSizeLimit)
+      : fontSizeLimit;
+  return fitTexts(texts, bounds, { minFontSize, maxFontSize });
 }
 
 function arrangeColumn(input: ArrangementInput): Arrangement {
   const { width, height } = input.contentSize;
   const maxTextHeight = height * MAX_TEXT_SHARE.column;
-  const { fontSize, size } = input.fitInto(
+  const { fontSize, size } = fitCaptions(
+    input,
     { width, height: maxTextHeight },
-    Math.min(height * 0.17, width * 0.3),
+    Math.min(
+      height * MAX_FONT_SHARE.column,
+      width * MAX_FONT_SHARE.narrowColumn,
+    ),
   );
   const textHeight = Math.min(size.height, maxTextHeight);
   const bounds = { width, height: height - textHeight - input.gap };
@@ -64,9 +94,10 @@ function arrangeRow(input: ArrangementInput): Arrangement {
     ...input.images.map(image => scaleToFit(image, bounds).width),
   );
   const maxTextWidth = width - imageWidth - input.gap;
-  const { fontSize, size } = input.fitInto(
+  const { fontSize, size } = fitCaptions(
+    input,
     { width: maxTextWidth, height },
-    height * 0.28,
+    height * MAX_FONT_SHARE.row,
   );
   return {
     fontSize,
@@ -75,8 +106,16 @@ function arrangeRow(input: ArrangementInput): Arrangement {
   };
 }
 
-function arrangeText({ contentSize, fitInto }: ArrangementInput): Arrangement {
-  const { fontSize } = fitInto(contentSize, contentSize.height * 0.4);
+function arrangeText({
+  contentSize,
+  texts,
+  minFontSize,
+}: ArrangementInput): Arrangement {
+  const maxFontSize = contentSize.height * MAX_FONT_SHARE.textOnly;
+  const { fontSize } = fitTexts(texts, contentSize, {
+    minFontSize,
+    maxFontSize,
+  });
   return { fontSize, textSize: contentSize, imageSize: contentSize };
 }
 
@@ -86,7 +125,10 @@ export function computeChoiceLayout(
   contents: readonly (ChoiceContent | null)[],
   minFontSize = 1,
 ): ChoiceLayout {
-  const padding = Math.min(Math.min(size.width, size.height) * 0.065, 28);
+  const padding = Math.min(
+    Math.min(size.width, size.height) * PADDING_SHARE,
+    MAX_PADDING,
+  );
   const contentSize = {
     width: size.width - 2 * padding,
     height: size.height - 2 * padding,
@@ -94,13 +136,12 @@ export function computeChoiceLayout(
   const withText = contents
     .filter(content => content !== null)
     .filter(content => content.text !== '');
-  const texts = withText.map(content => content.text);
   const input: ArrangementInput = {
     contentSize,
     gap: padding / 2,
     images: withText.flatMap(content => content.image ?? []),
-    fitInto: (bounds, maxFontSize) =>
-      fitTexts(texts, bounds, { minFontSize, maxFontSize }),
+    texts: withText.map(content => content.text),
+    minFontSize,
   };
   const direction =
     size.width >= size.height * ROW_ASPECT_RATIO ? 'row' : 'column';

@@ -25,7 +25,14 @@ export function UnlockedNavigator() {
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation,
+          // From iOS 26 a slide anywhere would go back, on a slider or on "Try it" too.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="Player"

@@ -1,7 +1,9 @@
+import type { HostInstance } from 'react-native';
 import type { ScreenReader } from '../../src/services/screenReader';
 
 export class FakeScreenReader implements ScreenReader {
   readonly announcements: string[] = [];
+  focusedElement: HostInstance | null = null;
   private isEnabled = false;
   private readonly listeners = new Set<(isEnabled: boolean) => void>();
 
@@ -15,6 +17,10 @@ export class FakeScreenReader implements ScreenReader {
 
   announce(message: string) {
     this.announcements.push(message);
+  }
+
+  moveFocus(element: HostInstance) {
+    this.focusedElement = element;
   }
 
   setEnabled(isEnabled: boolean) {

@@ -28,6 +28,7 @@ export const ChoiceFace = memo(function ChoiceFaceView({
 
   return (
     <View
+      testID="choice-face"
       style={[
         styles.face,
         variant === 'player' ? styles.playerFace : styles.thumbnailFace,

@@ -15,6 +15,7 @@ export function DialogBackdrop({ onEscape, children }: DialogBackdropProps) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
       <View
+        testID="dialog-area"
         accessibilityViewIsModal
         onAccessibilityEscape={onEscape}
         style={[

@@ -11,6 +11,8 @@ import {
   IsDialogOpenContext,
   type OpenDialog,
 } from '../../hooks/useDialogs';
+import { useServices } from '../../hooks/useServices';
+import { type ControlRef, PressObserverContext } from '../Touchable';
 import { DialogBackdrop } from './DialogBackdrop';
 
 interface QueuedDialog {
@@ -29,6 +31,11 @@ interface QueuedDialog {
 export function DialogProvider({ children }: { children: ReactNode }) {
   const [queue, setQueue] = useState<QueuedDialog[]>([]);
   const lastId = useRef(0);
+  const { screenReader } = useServices();
+  const lastPressedControl = useRef<ControlRef | null>(null);
+  const rememberControl = useCallback((control: ControlRef) => {
+    lastPressedControl.current = control;
+  }, []);
   const dialog = queue.at(0);
   const deliverResult = dialog?.deliverResult;
 
@@ -56,9 +63,13 @@ export function DialogProvider({ children }: { children: ReactNode }) {
       setQueue(dialogs =>
         dialogs.filter(queued => queued.deliverResult !== deliverResult),
       );
+      const opener = lastPressedControl.current?.current;
+      if (opener) {
+        screenReader.moveFocus(opener);
+      }
       deliverResult();
     }
-  }, [deliverResult]);
+  }, [deliverResult, screenReader]);
 
   useEffect(() => {
     // Android removes the dialog at once and does not call `onDismiss`.
@@ -70,7 +81,9 @@ export function DialogProvider({ children }: { children: ReactNode }) {
   return (
     <DialogContext value={open}>
       <IsDialogOpenContext value={dialog !== undefined}>
-        {children}
+        <PressObserverContext value={rememberControl}>
+          {children}
+        </PressObserverContext>
       </IsDialogOpenContext>
       <Modal
         visible={dialog !== undefined && deliverResult === undefined}

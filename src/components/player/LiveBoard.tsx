@@ -35,7 +35,7 @@ export function LiveBoard({
   const { view, send, isActive, contents, layout, settings } = controller;
   const touchProps = useBoardTouches(send, isActive);
   const scheme = playerSchemes[settings.colorScheme];
-  const captionTexts = captions.map(caption => t(`player.captions.${caption}`));
+  const captionTexts = captions.map(caption => t(`common.captions.${caption}`));
   const choiceLayout = useMemo(() => {
     const [{ width, height }] = layout.slots;
     return computeChoiceLayout({ width, height }, contents);

@@ -62,5 +62,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  texts: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.xs },
+  texts: {
+    flexGrow: 1,
+    minWidth: 64,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
 });

@@ -47,35 +47,37 @@ export function SliderRow({
           >
             {valueText}
           </AppText>
-          <Slider
-            aria-label={heading.label}
-            aria-valuemin={range.min}
-            aria-valuemax={range.max}
-            aria-valuenow={value}
-            aria-valuetext={valueText}
-            value={value}
-            minimumValue={range.min}
-            maximumValue={range.max}
-            step={step}
-            tapToSeek
-            minimumTrackTintColor={colors.primary}
-            maximumTrackTintColor={colors.track}
-            thumbTintColor={colors.primary}
-            onSlidingStart={() => {
-              isDragging.current = true;
-            }}
-            onValueChange={sliderValue =>
-              isDragging.current
-                ? setDraggedValue(sliderValue)
-                : commitValue(sliderValue)
-            }
-            onSlidingComplete={sliderValue => {
-              isDragging.current = false;
-              setDraggedValue(null);
-              commitValue(sliderValue);
-            }}
-            style={styles.slider}
-          />
+          <View style={styles.track}>
+            <Slider
+              aria-label={heading.label}
+              aria-valuemin={range.min}
+              aria-valuemax={range.max}
+              aria-valuenow={value}
+              aria-valuetext={valueText}
+              value={value}
+              minimumValue={range.min}
+              maximumValue={range.max}
+              step={step}
+              tapToSeek
+              minimumTrackTintColor={colors.primary}
+              maximumTrackTintColor={colors.track}
+              thumbTintColor={colors.primary}
+              onSlidingStart={() => {
+                isDragging.current = true;
+              }}
+              onValueChange={sliderValue =>
+                isDragging.current
+                  ? setDraggedValue(sliderValue)
+                  : commitValue(sliderValue)
+              }
+              onSlidingComplete={sliderValue => {
+                isDragging.current = false;
+                setDraggedValue(null);
+                commitValue(sliderValue);
+              }}
+              style={styles.slider}
+            />
+          </View>
         </View>
       }
     />
@@ -84,12 +86,14 @@ export function SliderRow({
 
 const styles = StyleSheet.create({
   control: {
-    flexGrow: 0.2,
-    minWidth: '62%',
+    flexGrow: 1,
+    flexBasis: 165,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
   },
   value: { minWidth: 28 },
-  slider: { flex: 1, height: sizes.target },
+  track: { flex: 1 },
+  slider: { width: '100%', height: sizes.target },
 });

@@ -12,6 +12,7 @@ export function OptionRow({ label, role, children }: OptionRowProps) {
   return (
     <ScrollView
       horizontal
+      testID="option-strip"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

@@ -9,12 +9,12 @@ export const about = {
     storage:
       'Boards, photos and recordings stay on this device unless you share or print them.',
     backup:
-      "On iPhone and iPad they are also part of the device's own backup, including iCloud if you use it. On Android, Export setup is the only backup.",
+      "On iPhone and iPad they are also part of the device's own backup, including iCloud if you use it. Android makes no cloud backup of them, so use Export setup.",
   },
   credits: {
     title: 'Credits',
     symbols:
-      'Symbols by OpenMoji, the open-source emoji and icon project. Licence: CC BY-SA 4.0.',
+      'Symbols by OpenMoji, the open-source emoji and icon project, simplified and recoloured. Licence: CC BY-SA 4.0.',
     keywords:
       'Symbol keywords from Emojibase (MIT licence), based on Unicode CLDR.',
     font: 'Lexend font by the Lexend Project Authors. Licence: SIL OFL 1.1.',

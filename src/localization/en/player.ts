@@ -5,5 +5,4 @@ export const player = {
   numberedPicture: 'Picture {{position}}',
   switchInput: 'Switch input',
   switchInputHint: 'Receives the keys that a Bluetooth switch sends.',
-  captions: { first: 'First', then: 'Then', finally: 'Finally' },
 };

@@ -11,12 +11,12 @@ export const about: Strings['about'] = {
     storage:
       'Los tableros, las fotos y las grabaciones se quedan en este dispositivo, salvo que los compartas o los imprimas.',
     backup:
-      'En iPhone y iPad también forman parte de la copia de seguridad del dispositivo, incluido iCloud si lo usas. En Android, exportar es la única copia de seguridad.',
+      'En iPhone y iPad también forman parte de la copia de seguridad del dispositivo, incluido iCloud si lo usas. Android no los guarda en la nube, así que exporta una copia.',
   },
   credits: {
     title: 'Créditos',
     symbols:
-      'Símbolos de OpenMoji, el proyecto libre de emojis e iconos. Licencia: CC BY-SA 4.0.',
+      'Símbolos de OpenMoji, el proyecto libre de emojis e iconos, simplificados y recoloreados. Licencia: CC BY-SA 4.0.',
     keywords:
       'Palabras clave de los símbolos de Emojibase (licencia MIT), basadas en Unicode CLDR.',
     font: 'Tipografía Lexend, de los autores del proyecto Lexend. Licencia: SIL OFL 1.1.',

@@ -7,5 +7,4 @@ export const player: Strings['player'] = {
   numberedPicture: 'Imagen {{position}}',
   switchInput: 'Entrada del pulsador',
   switchInputHint: 'Recibe las teclas que envía un pulsador Bluetooth.',
-  captions: { first: 'Primero', then: 'Después', finally: 'Por último' },
 };

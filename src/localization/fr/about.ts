@@ -11,12 +11,12 @@ export const about: Strings['about'] = {
     storage:
       'Les tableaux, photos et enregistrements restent sur cet appareil, sauf si vous les partagez ou les imprimez.',
     backup:
-      'Sur iPhone et iPad, ils font aussi partie de la sauvegarde de l’appareil, y compris iCloud si vous l’utilisez. Sur Android, l’export est la seule sauvegarde.',
+      'Sur iPhone et iPad, ils font aussi partie de la sauvegarde de l’appareil, y compris iCloud si vous l’utilisez. Android ne les sauvegarde pas en ligne\u00A0: pensez à exporter.',
   },
   credits: {
     title: 'Crédits',
     symbols:
-      'Symboles d’OpenMoji, le projet libre d’émojis et d’icônes. Licence\u00A0: CC BY-SA 4.0.',
+      'Symboles d’OpenMoji, le projet libre d’émojis et d’icônes, allégés et recolorés. Licence\u00A0: CC BY-SA 4.0.',
     keywords:
       'Mots-clés des symboles issus d’Emojibase (licence MIT), d’après Unicode CLDR.',
     font: 'Police Lexend, par les auteurs du projet Lexend. Licence\u00A0: SIL OFL 1.1.',

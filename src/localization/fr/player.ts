@@ -7,5 +7,4 @@ export const player: Strings['player'] = {
   numberedPicture: 'Image {{position}}',
   switchInput: 'Entrée du contacteur',
   switchInputHint: 'Reçoit les touches envoyées par un contacteur Bluetooth.',
-  captions: { first: 'D’abord', then: 'Ensuite', finally: 'Enfin' },
 };

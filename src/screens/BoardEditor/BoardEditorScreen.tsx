@@ -86,7 +86,7 @@ export function BoardEditorScreen({
         options={[
           {
             value: 2,
-            icon: 'view-split-vertical',
+            icon: 'view-column-outline',
             label: t('common.buttonCount', { count: 2 }),
           },
           {

@@ -15,7 +15,9 @@ import { DragHandle } from './DragHandle';
 import type { BoardActions } from './useBoardActions';
 import type { DragHandlers } from './useBoardDrag';
 
-const THUMBNAIL_HEIGHT = 104;
+const MIN_THUMBNAIL_HEIGHT = 104;
+const MAX_THUMBNAIL_HEIGHT = 156;
+const THUMBNAIL_HEIGHT_RATIO = 0.28;
 
 interface BoardCardProps {
   board: Board;
@@ -75,7 +77,10 @@ export function BoardCard({
         <ThumbnailRow
           contents={contents}
           width={width - 2 * CARD_PADDING}
-          height={THUMBNAIL_HEIGHT}
+          height={Math.min(
+            MAX_THUMBNAIL_HEIGHT,
+            Math.max(MIN_THUMBNAIL_HEIGHT, width * THUMBNAIL_HEIGHT_RATIO),
+          )}
         />
       </Touchable>
       <View style={[styles.corner, styles.handle]}>

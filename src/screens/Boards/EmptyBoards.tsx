@@ -26,7 +26,11 @@ export function EmptyBoards() {
           <AppText variant="screenTitle" role="heading" isCentered>
             {t('boards.empty.title')}
           </AppText>
-          <AppText color={colors.secondaryText} isCentered>
+          <AppText
+            color={colors.secondaryText}
+            isCentered
+            style={styles.message}
+          >
             {t('boards.empty.message')}
           </AppText>
           <Actions>
@@ -66,6 +70,7 @@ const styles = StyleSheet.create({
   shortWelcome: { flexDirection: 'row', gap: spacing.xl },
   texts: { width: '100%', maxWidth: 440, gap: spacing.xs },
   shortTexts: { flexShrink: 1 },
+  message: { maxWidth: 340, alignSelf: 'center' },
   action: { marginTop: spacing.md },
   templatesHeading: { marginTop: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -49,7 +49,10 @@ export function ButtonEditorScreen({
 
   const appearance = (
     <>
-      <ButtonPreview draft={draft} />
+      <ButtonPreview
+        draft={draft}
+        onRemoveImage={() => changeDraft({ image: null })}
+      />
       <TextField
         label={t('buttons.editor.text')}
         isLabelHidden
@@ -70,7 +73,6 @@ export function ButtonEditorScreen({
       )}
       <PictureCard
         text={draft.text}
-        hasImage={draft.image !== null}
         onChange={image => changeDraft({ image })}
       />
     </>

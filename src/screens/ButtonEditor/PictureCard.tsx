@@ -1,75 +1,43 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { SymbolPickerDialog } from '../../components/symbols/SymbolPickerDialog';
+import { IMAGE_SOURCE_ICONS } from '../../components/imageSourceIcons';
 import type { ImageFile } from '../../domain/buttonDraft';
-import { useDialogs } from '../../hooks/useDialogs';
-import { useImageImport } from '../../hooks/useImageImport';
+import { useImageChoice } from '../../hooks/useImageChoice';
 import { spacing } from '../../styles/tokens';
 import { SourceTile } from './SourceTile';
 
-const SOURCES = [
-  { name: 'symbols', icon: 'emoticon-outline' },
-  { name: 'camera', icon: 'camera-outline' },
-  { name: 'photos', icon: 'image-outline' },
-  { name: 'clipboard', icon: 'clipboard-outline' },
-] as const;
+const SOURCES = ['symbols', 'camera', 'photos', 'clipboard'] as const;
 
 interface PictureCardProps {
-  /** The button's text, from which the symbol search starts. */
   text: string;
-  hasImage: boolean;
-  onChange(image: ImageFile | null): void;
+  onChange(image: ImageFile): void;
 }
 
-export function PictureCard({ text, hasImage, onChange }: PictureCardProps) {
+export function PictureCard({ text, onChange }: PictureCardProps) {
   const { t } = useTranslation();
-  const dialogs = useDialogs();
-  const { getImage, busySource } = useImageImport();
-
-  function pickSymbol() {
-    return dialogs.open<ImageFile | null>(close => (
-      <SymbolPickerDialog initialQuery={text} onClose={close} />
-    ));
-  }
-
-  async function chooseImage(source: (typeof SOURCES)[number]['name']) {
-    const image = await (source === 'symbols'
-      ? pickSymbol()
-      : getImage(source));
-    if (image) {
-      onChange(image);
-    }
-  }
-
+  const { chooseImage, busySource } = useImageChoice(text, onChange);
   return (
     <Card style={styles.card}>
-      <View style={styles.sources}>
-        {SOURCES.map(({ name, icon }) => (
-          <SourceTile
-            key={name}
-            icon={icon}
-            label={t(`media.sources.${name}`)}
-            isBusy={busySource === name}
-            isDisabled={busySource !== null}
-            onPress={() => chooseImage(name)}
-          />
-        ))}
-      </View>
-      {hasImage && (
-        <ActionButton
-          variant="plain"
-          icon="image-remove-outline"
-          label={t('media.removePicture')}
-          onPress={() => onChange(null)}
+      {SOURCES.map(source => (
+        <SourceTile
+          key={source}
+          icon={IMAGE_SOURCE_ICONS[source]}
+          label={t(`media.sources.${source}`)}
+          isBusy={busySource === source}
+          isDisabled={busySource !== null}
+          onPress={() => chooseImage(source)}
         />
-      )}
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, gap: 0 },
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
 });

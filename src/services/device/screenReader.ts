@@ -22,4 +22,6 @@ export const screenReader: ScreenReader = {
     };
   },
   announce: message => AccessibilityInfo.announceForAccessibility(message),
+  moveFocus: element =>
+    AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
 };
