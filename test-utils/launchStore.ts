@@ -10,6 +10,8 @@ import { type AppStore, createAppStore } from '../src/store/store';
 
 export interface StoredData extends Partial<Setup> {
   settings?: Partial<Settings>;
+  /** The media files by name. */
+  media?: Record<string, Uint8Array>;
 }
 
 /** Creates the store from what `services` holds, as a launch of the app does. */

@@ -2,11 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 import type { Button } from '../src/domain/button';
 import type { Settings } from '../src/domain/settings';
 import { createFakeServices } from './createFakeServices';
-import { createBoard, createButton } from './factories';
+import { createBoard } from './factories';
 import { renderApp } from './renderApp';
-
-export const JUICE = createButton({ text: 'Juice' });
-export const MILK = createButton({ text: 'Milk' });
 
 /** Launches the app locked, which opens the first of `boards` in the Player. */
 export function renderPlayer(

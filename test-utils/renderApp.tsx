@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
+import { CLEANUP_DELAY_MS } from '../src/hooks/useLaunchCleanup';
 import { createFakeServices, type FakeServices } from './createFakeServices';
 import { launchStore, seedStorage, type StoredData } from './launchStore';
 
@@ -10,7 +11,8 @@ export async function advanceTime(durationMs: number): Promise<void> {
 
 /** Launches the real app on `services`, with fake timers, and waits for its first screen. */
 export async function launchApp(services: FakeServices): Promise<void> {
-  jest.useFakeTimers();
+  // A restart keeps the time that the fake clock has reached.
+  jest.useFakeTimers({ now: Date.now() });
   await render(<App platformServices={services} />);
   await advanceTime(0);
 }
@@ -21,6 +23,10 @@ export async function renderApp(
   services = createFakeServices(),
 ) {
   seedStorage(services, data);
+  const { fileSystem } = services;
+  for (const [fileName, bytes] of Object.entries(data.media ?? {})) {
+    fileSystem.files.set(`${fileSystem.mediaDirectory}/${fileName}`, bytes);
+  }
   await launchApp(services);
   return { services };
 }
@@ -35,4 +41,15 @@ export async function restartApp(services: FakeServices): Promise<void> {
 export function readStoredData(services: FakeServices) {
   const { setup, settings } = launchStore(services).getState();
   return { ...setup, settings };
+}
+
+export function readMedia(
+  { fileSystem }: FakeServices,
+  fileName: string | null,
+): Uint8Array {
+  return fileSystem.getBytes(`${fileSystem.mediaDirectory}/${fileName}`);
+}
+
+export function waitForCleanup(): Promise<void> {
+  return advanceTime(CLEANUP_DELAY_MS);
 }

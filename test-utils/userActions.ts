@@ -20,6 +20,10 @@ export function selectRadio(name: string): Promise<void> {
   return pressControl('radio', name);
 }
 
+export function toggleCheckbox(name: string): Promise<void> {
+  return pressControl('checkbox', name);
+}
+
 export function openTab(name: string): Promise<void> {
   return pressControl('tab', name);
 }

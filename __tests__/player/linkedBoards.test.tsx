@@ -2,12 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import type { Button } from '../../src/domain/button';
 import { createBoard, createButton } from '../../test-utils/factories';
 import { activateElement, pressChoice } from '../../test-utils/playerGestures';
-import {
-  getLabel,
-  JUICE,
-  MILK,
-  renderPlayer,
-} from '../../test-utils/playerRender';
+import { JUICE, MILK } from '../../test-utils/drinksSetup';
+import { getLabel, renderPlayer } from '../../test-utils/playerRender';
 import { advanceTime } from '../../test-utils/renderApp';
 
 const MORE = createButton({

@@ -7,12 +7,8 @@ import {
   pressChoice,
   startTouch,
 } from '../../test-utils/playerGestures';
-import {
-  findSlotsWith,
-  JUICE,
-  MILK,
-  renderPlayer,
-} from '../../test-utils/playerRender';
+import { JUICE, MILK } from '../../test-utils/drinksSetup';
+import { findSlotsWith, renderPlayer } from '../../test-utils/playerRender';
 import { advanceTime } from '../../test-utils/renderApp';
 import { changeAppState } from '../../test-utils/userActions';
 

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createButton } from '../../test-utils/factories';
 import { activateExit, pressChoice } from '../../test-utils/playerGestures';
-import {
-  findSlotsWith,
-  JUICE,
-  MILK,
-  renderPlayer,
-} from '../../test-utils/playerRender';
+import { JUICE, MILK } from '../../test-utils/drinksSetup';
+import { findSlotsWith, renderPlayer } from '../../test-utils/playerRender';
 import { advanceTime } from '../../test-utils/renderApp';
 
 const ONE_SWITCH = { scanMode: 'oneSwitch', scanStepMs: 1000 } as const;

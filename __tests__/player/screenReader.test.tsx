@@ -6,11 +6,10 @@ import {
   activateExit,
   pressChoice,
 } from '../../test-utils/playerGestures';
+import { JUICE, MILK } from '../../test-utils/drinksSetup';
 import {
   findSlotsWith,
   getLabel,
-  JUICE,
-  MILK,
   renderPlayer,
 } from '../../test-utils/playerRender';
 
