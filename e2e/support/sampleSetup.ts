@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { SWATCHES } from '../../src/domain/color';
 import { createBoard, createButton } from '../../test-utils/factories';
+import { createM4aBytes } from '../../test-utils/mediaBytes';
 import type { PreviewData } from './app';
 
 const SYMBOL_DIRECTORY = join(
@@ -9,7 +10,7 @@ const SYMBOL_DIRECTORY = join(
   'color/svg',
 );
 
-const media: Record<string, Uint8Array> = {};
+const media: Record<string, Uint8Array> = { 'teddy.m4a': createM4aBytes() };
 
 function createSymbolButton(text: string, hexcode: string, bgColor: string) {
   const imageUri = `${hexcode}.svg`;
