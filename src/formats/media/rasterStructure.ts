@@ -1,12 +1,12 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { createDataView, hasTag, readTag } from '../bytes';
-import { computeCrc32 } from '../crc32';
 
 export interface RasterStructure {
   format: 'jpeg' | 'png' | 'gif' | 'webp';
   hasTransparency: boolean;
 }
 
-const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
+export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_ALPHA_FLAG = 4;
 const JPEG_START_OF_SCAN = 0xda;

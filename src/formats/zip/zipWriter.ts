@@ -1,5 +1,5 @@
+import { buf as computeCrc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
-import { computeCrc32 } from '../crc32';
 import {
   BYTES_PER_MEGABYTE,
   MAX_ARCHIVE_ENTRY_COUNT,
@@ -40,7 +40,7 @@ export function createZipWriter(write: (bytes: Uint8Array) => Promise<void>) {
           `Archive limit exceeded: entryCount ${entryCount}, byteCount ${byteCount}`,
         );
       }
-      // ZipPassThrough would do the same with a much slower CRC routine.
+      // ZipPassThrough would do the same with a slower CRC routine.
       const entry: ZipInputFile = {
         filename: name,
         size: bytes.length,
