@@ -44,3 +44,9 @@ textarea {
   min-width: 0;
   outline: none;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, a virtualized list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { parse } from 'react-native-svg';
 import { acceptMedia } from '../../src/formats/media/acceptMedia';
-import { toDrawableSvg } from '../../src/formats/media/svgMarkup';
+import { toDrawableSvg } from '../../src/domain/svg/svgMarkup';
 import { createSvgBytes } from '../../test-utils/mediaBytes';
 
 const REMOTE_URL = 'https://example.invalid/a.png';

@@ -1,4 +1,3 @@
-import { fromByteArray, toByteArray } from 'base64-js';
 import type { PlatformServices } from '../../src/services/services';
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { createBrowserAudioRecorder } from './browserAudioRecorder';
@@ -22,7 +21,10 @@ export async function createBrowserServices(): Promise<PlatformServices> {
   return {
     audioPlayer: createBrowserAudioPlayer(fileSystem),
     audioRecorder: createBrowserAudioRecorder(fileSystem),
-    base64: { encode: fromByteArray, decode: toByteArray },
+    base64: {
+      encode: bytes => bytes.toBase64(),
+      decode: text => Uint8Array.fromBase64(text),
+    },
     cryptography: browserCryptography,
     documents: createBrowserDocuments(fileSystem),
     fileSystem,

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { SvgXml } from 'react-native-svg';
 import type { Size } from '../../domain/geometry';
+import { toDrawableSvg } from '../../domain/svg/svgMarkup';
 import { useServices } from '../../hooks/useServices';
 
 interface SvgFileProps {
@@ -19,7 +20,7 @@ export function SvgFile({ path, size, fallback }: SvgFileProps) {
   useEffect(() => {
     fileSystem
       .readBytes(path)
-      .then(bytes => setXml(new TextDecoder().decode(bytes)))
+      .then(bytes => setXml(toDrawableSvg(new TextDecoder().decode(bytes))))
       .catch(showBoundary);
   }, [fileSystem, path, showBoundary]);
 

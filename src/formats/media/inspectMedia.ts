@@ -2,7 +2,7 @@ import { imageSize } from 'image-size';
 import { decodeUtf8Lossy } from '../utf8';
 import { type AudioFormat, readAudioFormat } from './audioStructure';
 import { type RasterStructure, readRasterStructure } from './rasterStructure';
-import { getSvgSize, toDrawableSvg } from './svgMarkup';
+import { getSvgSize, toDrawableSvg } from '../../domain/svg/svgMarkup';
 import { isWellFormedSvg } from './svgStructure';
 
 export type ImageFormat = RasterStructure['format'] | 'svg';

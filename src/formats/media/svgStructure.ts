@@ -1,4 +1,4 @@
-import { getAttribute } from './svgAttributes';
+import { getAttribute } from '../../domain/svg/svgAttributes';
 import { isValidPathData } from './svgPathData';
 
 /** react-native-svg recurses natively into nested and referenced elements. */

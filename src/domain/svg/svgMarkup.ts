@@ -1,4 +1,4 @@
-import type { Size } from '../../domain/geometry';
+import type { Size } from '../geometry';
 import { getAttribute } from './svgAttributes';
 import { inlineSvgStyles } from './svgStyles';
 
