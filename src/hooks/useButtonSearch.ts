@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { searchButtons } from '../domain/button';
 import { useAppSelector } from '../store/hooks';
 import { selectButtonIndex } from '../store/selectors';
@@ -8,6 +8,11 @@ export type ButtonSearch = ReturnType<typeof useButtonSearch>;
 export function useButtonSearch() {
   const index = useAppSelector(selectButtonIndex);
   const [query, setQuery] = useState('');
-  const results = useMemo(() => searchButtons(index, query), [index, query]);
+  // The keystroke is drawn first. The grid follows in a render that the next keystroke can interrupt.
+  const deferredQuery = useDeferredValue(query);
+  const results = useMemo(
+    () => searchButtons(index, deferredQuery),
+    [index, deferredQuery],
+  );
   return { query, setQuery, results, totalCount: index.length };
 }

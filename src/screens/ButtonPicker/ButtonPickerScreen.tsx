@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { ButtonGrid } from '../../components/buttonGrid/ButtonGrid';
+import { ButtonSearchGrid } from '../../components/buttonGrid/ButtonSearchGrid';
 import { Screen } from '../../components/Screen';
 import type { Button } from '../../domain/button';
 import { useButtonSearch } from '../../hooks/useButtonSearch';
@@ -37,7 +37,7 @@ export function ButtonPickerScreen({
         />
       }
     >
-      <ButtonGrid search={search} onSelect={pickButton} />
+      <ButtonSearchGrid search={search} onSelect={pickButton} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { ButtonGrid } from '../../components/buttonGrid/ButtonGrid';
+import { ButtonSearchGrid } from '../../components/buttonGrid/ButtonSearchGrid';
 import { Screen } from '../../components/Screen';
 import type { Button } from '../../domain/button';
 import { useButtonSearch } from '../../hooks/useButtonSearch';
@@ -29,7 +29,7 @@ export function ButtonsScreen() {
         />
       }
     >
-      <ButtonGrid search={search} onSelect={editButton} />
+      <ButtonSearchGrid search={search} onSelect={editButton} />
     </Screen>
   );
 }
