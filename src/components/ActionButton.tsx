@@ -2,12 +2,16 @@ import {
   ActivityIndicator,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
 import { cardShadow, colors, radii, sizes, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+
+/** In a narrower window, buttons drop their icons so that two fit side by side. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 const VARIANTS = {
   primary: { foreground: colors.onPrimary, background: colors.primary },
@@ -42,6 +46,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps) {
   const { foreground, background } = VARIANTS[variant];
+  const isCompact = useWindowDimensions().width < MIN_ICON_WINDOW_WIDTH;
   return (
     <Touchable
       label={spokenLabel}
@@ -50,6 +55,7 @@ export function ActionButton({
       aria-busy={isBusy}
       style={[
         styles.button,
+        isCompact && styles.compactButton,
         { backgroundColor: background },
         variant === 'secondary' && cardShadow,
         style,
@@ -58,7 +64,7 @@ export function ActionButton({
       {isBusy ? (
         <ActivityIndicator color={foreground} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        icon && !isCompact && <Icon name={icon} size={20} color={foreground} />
       )}
       <AppText
         variant="action"
@@ -84,5 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
+  compactButton: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

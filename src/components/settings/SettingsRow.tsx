@@ -21,18 +21,21 @@ export function SettingsRow({
   disabledReason,
   ...heading
 }: SettingsRowProps) {
+  const isDisabled = disabledReason !== undefined;
   const hint = disabledReason ?? heading.hint;
   return (
     <Touchable
       label={heading.label}
       accessibilityValue={{ text: value }}
       accessibilityHint={hint}
-      disabled={disabledReason !== undefined}
+      disabled={isDisabled}
+      style={styles.row}
       onPress={onPress}
     >
       <RowContent
         {...heading}
         hint={hint}
+        tone={isDisabled ? 'neutral' : heading.tone}
         detail={
           value !== undefined && (
             <AppText
@@ -45,7 +48,10 @@ export function SettingsRow({
           )
         }
         accessory={
-          hasChevron && <Icon name="chevron-right" color={colors.inputBorder} />
+          hasChevron &&
+          !isDisabled && (
+            <Icon name="chevron-right" color={colors.inputBorder} />
+          )
         }
       />
     </Touchable>
@@ -53,5 +59,7 @@ export function SettingsRow({
 }
 
 const styles = StyleSheet.create({
+  // A disabled row is not dimmed, so that its reason stays legible.
+  row: { opacity: 1 },
   value: { maxWidth: '100%' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { countSetup } from '../../domain/setup';
 import type { ImportedSetup } from '../../formats/importedSetup';
 import { useContentWidth } from '../../hooks/useContentWidth';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useServices } from '../../hooks/useServices';
 import { formatSetupCounts } from '../../localization/formatting';
 import { resolveButton } from '../../services/buttonMedia';
@@ -18,6 +19,7 @@ export function ImportSummary({ prepared }: { prepared: ImportedSetup }) {
   const { t } = useTranslation();
   const { mediaLibrary } = useServices();
   const dialogWidth = Math.min(useContentWidth(), sizes.maxDialogWidth);
+  const isShort = useIsShort();
   const { setup, groups } = prepared;
   const contents = setup.buttons
     .slice(0, THUMBNAIL_COUNT)
@@ -32,7 +34,7 @@ export function ImportSummary({ prepared }: { prepared: ImportedSetup }) {
 
   return (
     <>
-      {contents.length > 0 && (
+      {contents.length > 0 && !isShort && (
         <ThumbnailRow
           contents={contents}
           width={dialogWidth - 2 * DIALOG_PADDING}

@@ -47,6 +47,7 @@ export function BoardList({ boards, header }: BoardListProps) {
         maintainVisibleContentPosition={NO_ANCHORING}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
         renderItem={({ item: board }) => (
           <View
             style={[styles.cell, board.id === draggedBoard?.id && styles.gap]}
@@ -67,6 +68,7 @@ export function BoardList({ boards, header }: BoardListProps) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingHorizontal: LIST_PADDING, paddingBottom: spacing.sm },
+  header: { paddingHorizontal: CELL_PADDING },
   cell: { flex: 1, padding: CELL_PADDING },
   gap: { opacity: 0.25 },
   overlay: {

@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  hexField: { flexGrow: 1, flexBasis: 130 },
+  hexField: { flexGrow: 1, flexBasis: 158 },
 });
