@@ -3,7 +3,7 @@ appId: app.sayso
 - runFlow: subflows/reuse-button.yaml
 - tapOn: Buttons
 - tapOn: Juice
-- runFlow: { file: subflows/scroll-and-tap.yaml, env: { LABEL: Delete button } }
+- tapOn: Delete button
 - assertVisible: It is on the boards .*Juice / Milk.*Juice / Park.*
 - tapOn: Delete
 - tapOn: Boards

@@ -8,7 +8,13 @@ tags: [assisted]
     { file: subflows/scroll-and-tap.yaml, env: { LABEL: Export setup.* } }
 # By hand: save the file from the share sheet.
 - extendedWaitUntil:
-    visible: .*Last export.*
+    visible: Sayso setup .*
+    timeout: 15000
+- extendedWaitUntil:
+    notVisible: Sayso setup .*
+    timeout: 60000
+- extendedWaitUntil:
+    visible: Export setup.*
     timeout: 60000
 - runFlow: subflows/launch.yaml
 - tapOn: Settings

@@ -6,7 +6,7 @@ appId: app.sayso
 - tapOn: Buttons
 - tapOn: New button
 - inputText: Juice
-- hideKeyboard
+- pressKey: Enter
 - runFlow: { file: subflows/scroll-and-tap.yaml, env: { LABEL: Record } }
 # Android asks again after a first refusal.
 - tapOn: { text: Don.t allow, optional: true }
