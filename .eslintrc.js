@@ -76,7 +76,7 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
-      parserOptions: { project: './tsconfig.tools.json' },
+      parserOptions: { project: ['./tsconfig.tools.json', './tsconfig.json'] },
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-floating-promises': 'error',
@@ -126,7 +126,8 @@ module.exports = {
         'no-restricted-syntax': [
           'error',
           {
-            selector: "Literal[value='web']",
+            selector:
+              "BinaryExpression > Literal[value='web'], Property[key.name='web']",
             message: 'src has no code for the browser preview.',
           },
         ],

@@ -28,6 +28,7 @@ module.exports = {
     createProject('ios', ['<rootDir>/__tests__/**/*.test.ts?(x)']),
     createProject('android', [
       '<rootDir>/__tests__/{player,device}/**/*.test.ts?(x)',
+      '<rootDir>/__tests__/screens/dialogs.test.tsx',
     ]),
   ],
 };

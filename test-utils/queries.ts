@@ -12,7 +12,7 @@ export function queryButton(name: string) {
 }
 
 export function isTabBarVisible(): boolean {
-  return screen.queryAllByRole('tab').length > 0;
+  return screen.queryAllByTestId('tab').length > 0;
 }
 
 /** A virtualized list positions its cells absolutely, in any order in the tree. */

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, type AppStateStatus, Platform } from 'react-native';
 import { advanceTime } from './renderApp';
 
 async function pressControl(role: string, name: string): Promise<void> {
@@ -25,11 +25,19 @@ export function toggleCheckbox(name: string): Promise<void> {
 }
 
 export function openTab(name: string): Promise<void> {
-  return pressControl('tab', name);
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export async function typeText(label: string, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function dragSlider(label: string, value: number): Promise<void> {
+  const slider = screen.getByTestId(`slider-${label}`, {
+    includeHiddenElements: true,
+  });
+  await fireEvent(slider, 'slidingComplete', value);
+  await advanceTime(0);
 }
 
 export function enterPasscode(passcode: string): Promise<void> {

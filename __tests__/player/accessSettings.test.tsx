@@ -12,6 +12,7 @@ import {
   renderApp,
 } from '../../test-utils/renderApp';
 import {
+  dragSlider,
   openTab,
   pressButtons,
   selectRadio,
@@ -52,7 +53,7 @@ test.each([
     scanMode: 'oneSwitch',
   });
 
-  await fireEvent(screen.getByLabelText(label), 'slidingComplete', 1500);
+  await dragSlider(label, 1500);
 
   expect(readStoredData(services).settings).toMatchObject(expected);
 });

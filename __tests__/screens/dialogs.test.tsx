@@ -35,3 +35,16 @@ test('opens a dialog only after the last has closed', async () => {
 
   expect(screen.getByText(/isn't a valid board setup/)).toBeOnTheScreen();
 });
+
+test('goes on when a queued dialog closes before its turn', async () => {
+  const { services } = await renderApp(DRINKS_SETUP);
+  services.documents.copyExternalFile = () =>
+    new Promise((_, reject) => setTimeout(reject, 1000));
+  await pressButtons('Options for Drinks');
+  await act(async () => services.documents.openFile(encodeJson({})));
+  await advanceTime(1000);
+
+  await pressButtons('Cancel');
+
+  expect(screen.getByText("The file couldn't be imported")).toBeOnTheScreen();
+});

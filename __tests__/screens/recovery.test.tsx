@@ -44,7 +44,6 @@ describe('a render error in the locked Player', () => {
       buttons: [button],
       boards: [createBoard([button])],
     });
-    jest.spyOn(console, 'error').mockImplementation();
     const getUri = jest
       .spyOn(services.fileSystem, 'getUri')
       .mockImplementation(() => {
@@ -54,7 +53,12 @@ describe('a render error in the locked Player', () => {
     return { services, removeFault: () => getUri.mockRestore() };
   }
 
-  afterEach(() => jest.mocked(console.error).mockRestore());
+  // React logs each error that a boundary catches.
+  let errorLog: jest.SpyInstance;
+  beforeEach(() => {
+    errorLog = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => errorLog.mockRestore());
 
   test('shows the recovery screen', async () => {
     await crashPlayer();

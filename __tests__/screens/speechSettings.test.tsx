@@ -3,13 +3,10 @@ import type { Settings } from '../../src/domain/settings';
 import { createFakeServices } from '../../test-utils/createFakeServices';
 import { DRINKS_SETUP } from '../../test-utils/drinksSetup';
 import { pressChoice } from '../../test-utils/playerGestures';
-import {
-  advanceTime,
-  readStoredData,
-  renderApp,
-} from '../../test-utils/renderApp';
+import { readStoredData, renderApp } from '../../test-utils/renderApp';
 import {
   changeAppState,
+  dragSlider,
   openTab,
   pressButtons,
   selectRadio,
@@ -109,13 +106,24 @@ test('stores a new rate and plays a sample at it', async () => {
   const { services } = await renderApp();
   await openTab('Settings');
 
-  await fireEvent(screen.getByLabelText('Rate'), 'slidingComplete', 0.69999999);
-  await advanceTime(0);
+  await dragSlider('Rate', 0.69999999);
 
   expect(readStoredData(services).settings.rate).toBe(0.7);
   expect(services.speech.utterances).toMatchObject([
     { options: { rate: 0.7 } },
   ]);
+});
+
+test('steps the pitch with a screen reader, within its range', async () => {
+  await renderApp({ settings: { pitch: 1.9 } });
+  await openTab('Settings');
+  const slider = screen.getByRole('slider', { name: 'Pitch' });
+  const increment = { nativeEvent: { actionName: 'increment' } };
+
+  await fireEvent(slider, 'accessibilityAction', increment);
+  await fireEvent(slider, 'accessibilityAction', increment);
+
+  expect(slider).toHaveAccessibilityValue({ text: '2.0' });
 });
 
 test('says how to install a voice when there is none', async () => {

@@ -16,7 +16,7 @@ export const BUTTON_SCENES: Record<string, Scene> = {
   'buttons-no-results': {
     async act(context) {
       await editButton(context);
-      await context.page.getByRole('textbox').fill('Trampoline');
+      await context.page.getByRole('searchbox').fill('Trampoline');
     },
   },
   'button-picker': {

@@ -48,10 +48,9 @@ async function seedPreview(page: Page, data: PreviewData): Promise<void> {
   };
   await page.route('/blank', route => route.fulfill({ body: '' }));
   await page.goto('/blank');
-  await page.evaluate(
-    entries => void Object.assign(localStorage, entries),
-    values,
-  );
+  await page.evaluate(entries => {
+    Object.assign(localStorage, entries);
+  }, values);
   await page.evaluate(
     storeFiles,
     Object.entries(media).map(([fileName, bytes]): [string, string] => [

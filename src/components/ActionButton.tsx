@@ -8,7 +8,7 @@ import {
 import { cardShadow, colors, radii, sizes, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Control } from './Control';
 
 /** In a narrower window, buttons drop their icons so that two fit side by side. */
 const MIN_ICON_WINDOW_WIDTH = 360;
@@ -48,7 +48,7 @@ export function ActionButton({
   const { foreground, background } = VARIANTS[variant];
   const isCompact = useWindowDimensions().width < MIN_ICON_WINDOW_WIDTH;
   return (
-    <Touchable
+    <Control
       label={spokenLabel}
       onPress={onPress}
       disabled={isDisabled || isBusy}
@@ -74,7 +74,7 @@ export function ActionButton({
       >
         {label}
       </AppText>
-    </Touchable>
+    </Control>
   );
 }
 

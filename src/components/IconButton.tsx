@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { cardShadow, colors, radii } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Control } from './Control';
 
 interface IconButtonProps {
   icon: IconName;
@@ -22,7 +22,7 @@ export function IconButton({
   isDisabled,
 }: IconButtonProps) {
   return (
-    <Touchable
+    <Control
       label={label}
       onPress={onPress}
       disabled={isDisabled}
@@ -33,7 +33,7 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} color={color} />
-    </Touchable>
+    </Control>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Control } from './Control';
 
 const MARKS = {
   radio: { selected: 'radiobox-marked', unselected: 'radiobox-blank' },
@@ -33,7 +33,7 @@ export function RadioOption({
   accessory,
 }: RadioOptionProps) {
   return (
-    <Touchable
+    <Control
       role={role}
       label={label}
       accessibilityHint={description}
@@ -54,7 +54,7 @@ export function RadioOption({
         )}
       </View>
       {accessory}
-    </Touchable>
+    </Control>
   );
 }
 

@@ -32,6 +32,7 @@ export function SearchField({
     <View style={[styles.box, isOnCard ? styles.filled : styles.raised]}>
       <Icon name="magnify" color={colors.secondaryText} />
       <TextInput
+        role="searchbox"
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.secondaryText}

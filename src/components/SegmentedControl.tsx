@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { Control } from './Control';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -19,46 +19,50 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        const color = isSelected ? colors.onPrimary : colors.secondaryText;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              { minWidth: `${99 / options.length}%` },
-              isSelected && styles.selectedSegment,
-            ]}
-          >
-            {option.icon && <Icon name={option.icon} size={18} color={color} />}
-            <AppText
-              variant="label"
-              color={color}
-              isCentered
-              style={styles.label}
+      {/* Unpadded, because Yoga ignores padding when it wraps by percent widths. */}
+      <View style={styles.segments}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          const color = isSelected ? colors.onPrimary : colors.secondaryText;
+          return (
+            <Control
+              key={option.label}
+              role="radio"
+              label={option.label}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.segment,
+                { minWidth: `${99 / options.length}%` },
+                isSelected && styles.selectedSegment,
+              ]}
             >
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+              {option.icon && (
+                <Icon name={option.icon} size={18} color={color} />
+              )}
+              <AppText
+                variant="label"
+                color={color}
+                isCentered
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </Control>
+          );
+        })}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radii.control,
     backgroundColor: colors.neutralFill,
   },
+  segments: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { Control } from '../components/Control';
 import { useIsShort } from '../hooks/useIsShort';
 import { colors, radii, spacing } from '../styles/tokens';
 
@@ -32,9 +32,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isSelected = state.routes[state.index].name === name;
         const color = isSelected ? colors.primaryText : colors.secondaryText;
         return (
-          <Touchable
+          <Control
             key={name}
-            role="tab"
+            // iOS has no tab trait, and would read a tab as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
+            testID="tab"
             label={t(labelKey)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <AppText variant="chip" color={color} maxFontSizeMultiplier={1.4}>
               {t(labelKey)}
             </AppText>
-          </Touchable>
+          </Control>
         );
       })}
     </View>

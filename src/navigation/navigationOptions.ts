@@ -19,5 +19,7 @@ export const PLAYER_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
   animation: 'none',
   autoHideHomeIndicator: true,
+  // On iOS the stack decides this, not `StatusBar`.
+  statusBarHidden: true,
   contentStyle: { backgroundColor: colors.playerGround },
 };

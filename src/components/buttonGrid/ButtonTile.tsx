@@ -9,7 +9,7 @@ import { resolveButton } from '../../services/buttonMedia';
 import { cardShadow, colors, radii, spacing } from '../../styles/tokens';
 import { ChoiceFace } from '../choice/ChoiceFace';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Control } from '../Control';
 
 interface ButtonTileProps {
   button: Button;
@@ -29,7 +29,7 @@ export const ButtonTile = memo(function ButtonTileView({
   ]);
 
   return (
-    <Touchable
+    <Control
       label={getButtonName(t, button)}
       accessibilityHint={
         content.recording ? t('buttons.hasRecording') : undefined
@@ -42,7 +42,7 @@ export const ButtonTile = memo(function ButtonTileView({
           <Icon name="microphone" size={16} color={colors.text} />
         </View>
       )}
-    </Touchable>
+    </Control>
   );
 });
 

@@ -63,7 +63,10 @@ export const ChoiceFace = memo(function ChoiceFaceView({
               {
                 color: getTextColor(bgColor),
                 fontSize: layout.fontSize,
-                lineHeight: layout.lineHeight,
+                // Android rounds a fixed line height up and would then shrink the text to nothing.
+                // The font's own line height is the same.
+                lineHeight:
+                  variant === 'player' ? undefined : layout.lineHeight,
               },
             ]}
           >

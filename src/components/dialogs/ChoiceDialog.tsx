@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { normalizeForSearch } from '../../domain/text';
 import { colors, spacing, type Tone } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { RadioOption } from '../RadioOption';
 import { SearchField } from '../SearchField';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 
 /** With more choices than this, the dialog becomes a searchable list. */
 const MAX_PLAIN_CHOICE_COUNT = 8;
@@ -62,13 +62,7 @@ export function ChoiceDialog<Value>({
     <Dialog
       {...heading}
       hasList={hasList}
-      actions={
-        <ActionButton
-          variant="tonal"
-          label={t('common.cancel')}
-          onPress={() => onClose()}
-        />
-      }
+      actions={<DialogActions onCancel={() => onClose()} />}
     >
       {hasList ? (
         <FlashList

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { colors, spacing } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import type { RowHeading } from '../settings/RowContent';
 import { SettingsRow } from '../settings/SettingsRow';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 
 export interface MenuItem extends RowHeading {
   onSelect(): unknown;
@@ -30,18 +29,11 @@ export function MenuDialog({
   items,
   onClose,
 }: MenuDialogProps) {
-  const { t } = useTranslation();
   const hasTwoColumns = useIsWide() && items.length > MAX_SINGLE_COLUMN_COUNT;
   return (
     <Dialog
       title={title}
-      actions={
-        <ActionButton
-          variant="tonal"
-          label={t('common.cancel')}
-          onPress={() => onClose()}
-        />
-      }
+      actions={<DialogActions onCancel={() => onClose()} />}
     >
       {message !== undefined && (
         <AppText color={colors.secondaryText}>{message}</AppText>

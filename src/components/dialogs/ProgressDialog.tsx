@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../ActionButton';
 import { ProgressBar } from '../ProgressBar';
 import { Dialog } from './Dialog';
+import { DialogActions } from './DialogActions';
 
 interface ProgressDialogProps {
   title: string;
@@ -16,7 +15,6 @@ export function ProgressDialog({
   subscribe,
   onCancel,
 }: ProgressDialogProps) {
-  const { t } = useTranslation();
   const [fraction, setFraction] = useState(0);
   useEffect(() => subscribe(setFraction), [subscribe]);
 
@@ -24,13 +22,7 @@ export function ProgressDialog({
     <Dialog
       icon="timer-sand"
       title={title}
-      actions={
-        <ActionButton
-          variant="tonal"
-          label={t('common.cancel')}
-          onPress={onCancel}
-        />
-      }
+      actions={<DialogActions onCancel={onCancel} />}
     >
       <ProgressBar label={title} fraction={fraction} />
     </Dialog>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Control } from '../Control';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 
@@ -17,7 +17,7 @@ export function Keypad({ isDisabled, onDigit, onErase }: KeypadProps) {
   const { t } = useTranslation();
 
   const renderDigit = (digit: string) => (
-    <Touchable
+    <Control
       key={digit}
       label={digit}
       disabled={isDisabled}
@@ -25,7 +25,7 @@ export function Keypad({ isDisabled, onDigit, onErase }: KeypadProps) {
       style={[styles.cell, styles.key]}
     >
       <AppText variant="screenTitle">{digit}</AppText>
-    </Touchable>
+    </Control>
   );
 
   return (
@@ -38,14 +38,14 @@ export function Keypad({ isDisabled, onDigit, onErase }: KeypadProps) {
       <View style={styles.row}>
         <View style={styles.cell} />
         {renderDigit('0')}
-        <Touchable
+        <Control
           label={t('lock.erase')}
           disabled={isDisabled}
           onPress={onErase}
           style={[styles.cell, styles.key]}
         >
           <Icon name="backspace-outline" color={colors.text} />
-        </Touchable>
+        </Control>
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Control } from '../Control';
 import { RowContent, type RowHeading } from './RowContent';
 
 interface SettingsRowProps extends RowHeading {
@@ -24,7 +24,7 @@ export function SettingsRow({
   const isDisabled = disabledReason !== undefined;
   const hint = disabledReason ?? heading.hint;
   return (
-    <Touchable
+    <Control
       label={heading.label}
       accessibilityValue={{ text: value }}
       accessibilityHint={hint}
@@ -54,7 +54,7 @@ export function SettingsRow({
           )
         }
       />
-    </Touchable>
+    </Control>
   );
 }
 

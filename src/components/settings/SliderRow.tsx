@@ -1,10 +1,12 @@
 import Slider from '@react-native-community/slider';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NumberRange } from '../../domain/settings';
 import { colors, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { RowContent, type RowHeading } from './RowContent';
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SliderRowProps extends RowHeading {
   value: number;
@@ -24,14 +26,16 @@ export function SliderRow({
   ...heading
 }: SliderRowProps) {
   const [draggedValue, setDraggedValue] = useState<number | null>(null);
-  const isDragging = useRef(false);
   const valueText = formatValue(draggedValue ?? value);
+  const countSteps = (to: number) => Math.round((to - range.min) / step);
 
-  function commitValue(sliderValue: number) {
+  function commitValue(requestedValue: number) {
     // The native sliders report single-precision values such as 0.699999988.
-    const roundedValue = Math.round(sliderValue * 100) / 100;
-    if (roundedValue !== value) {
-      onChange(roundedValue);
+    const roundedValue = Math.round(requestedValue * 100) / 100;
+    const nextValue = Math.min(Math.max(roundedValue, range.min), range.max);
+    setDraggedValue(null);
+    if (nextValue !== value) {
+      onChange(nextValue);
     }
   }
 
@@ -39,7 +43,21 @@ export function SliderRow({
     <RowContent
       {...heading}
       detail={
-        <View style={styles.control}>
+        // The native slider takes no label or value text, so this view is the accessibility element.
+        <View
+          accessible
+          role="slider"
+          aria-label={heading.label}
+          aria-valuetext={valueText}
+          aria-valuemin={0}
+          aria-valuemax={countSteps(range.max)}
+          aria-valuenow={countSteps(value)}
+          accessibilityActions={STEP_ACTIONS}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            commitValue(value + (actionName === 'increment' ? step : -step))
+          }
+          style={styles.control}
+        >
           <AppText
             variant="hint"
             color={colors.secondaryText}
@@ -47,13 +65,9 @@ export function SliderRow({
           >
             {valueText}
           </AppText>
-          <View style={styles.track}>
+          <View aria-hidden style={styles.track}>
             <Slider
-              aria-label={heading.label}
-              aria-valuemin={range.min}
-              aria-valuemax={range.max}
-              aria-valuenow={value}
-              aria-valuetext={valueText}
+              testID={`slider-${heading.label}`}
               value={value}
               minimumValue={range.min}
               maximumValue={range.max}
@@ -62,19 +76,8 @@ export function SliderRow({
               minimumTrackTintColor={colors.primary}
               maximumTrackTintColor={colors.track}
               thumbTintColor={colors.primary}
-              onSlidingStart={() => {
-                isDragging.current = true;
-              }}
-              onValueChange={sliderValue =>
-                isDragging.current
-                  ? setDraggedValue(sliderValue)
-                  : commitValue(sliderValue)
-              }
-              onSlidingComplete={sliderValue => {
-                isDragging.current = false;
-                setDraggedValue(null);
-                commitValue(sliderValue);
-              }}
+              onValueChange={setDraggedValue}
+              onSlidingComplete={commitValue}
               style={styles.slider}
             />
           </View>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../styles/tokens';
-import { Touchable } from '../Touchable';
+import { Control } from '../Control';
 import { RowContent, type RowHeading } from './RowContent';
 
 interface SwitchRowProps extends RowHeading {
@@ -11,7 +11,7 @@ interface SwitchRowProps extends RowHeading {
 /** The whole row is the switch, so that it is one large target and one accessibility element. */
 export function SwitchRow({ isOn, onChange, ...heading }: SwitchRowProps) {
   return (
-    <Touchable
+    <Control
       role="switch"
       label={heading.label}
       accessibilityHint={heading.hint}
@@ -26,7 +26,7 @@ export function SwitchRow({ isOn, onChange, ...heading }: SwitchRowProps) {
           </View>
         }
       />
-    </Touchable>
+    </Control>
   );
 }
 

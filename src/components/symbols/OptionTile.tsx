@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { colors, radii } from '../../styles/tokens';
-import { Touchable } from '../Touchable';
+import { Control } from '../Control';
 
 interface OptionTileProps {
   label: string;
@@ -20,7 +20,7 @@ export function OptionTile({
   children,
 }: OptionTileProps) {
   return (
-    <Touchable
+    <Control
       label={label}
       onPress={onPress}
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -28,7 +28,7 @@ export function OptionTile({
       style={[styles.tile, isSelected && styles.selectedTile, style]}
     >
       {children}
-    </Touchable>
+    </Control>
   );
 }
 

@@ -7,7 +7,7 @@ import type { SkinTone } from '../../domain/symbols/skinTone';
 import type { SymbolCategory } from '../../domain/symbols/symbol';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { EmptyState } from '../EmptyState';
-import { Touchable } from '../Touchable';
+import { Control } from '../Control';
 import { CategoryRow } from './CategoryRow';
 import { SkinToneRow } from './SkinToneRow';
 import { SymbolImage } from './SymbolImage';
@@ -43,14 +43,14 @@ export function SymbolBrowser({
   function renderSymbol({ item }: { item: string }) {
     const { label, svg } = catalog.getSymbol(item, skinTone);
     return (
-      <Touchable
+      <Control
         role="button"
         label={label}
         onPress={() => onSelect(svg)}
         style={styles.tile}
       >
         <SymbolImage svg={svg} size={SYMBOL_IMAGE_SIZE} />
-      </Touchable>
+      </Control>
     );
   }
 

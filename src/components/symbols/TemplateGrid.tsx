@@ -6,7 +6,7 @@ import { useSymbolScale } from '../../hooks/useSymbolScale';
 import { useTemplateCreation } from '../../hooks/useTemplateCreation';
 import { cardShadow, colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
+import { Control } from '../Control';
 import { TemplateFace } from './TemplateFace';
 
 interface TemplateGridProps {
@@ -32,7 +32,7 @@ export function TemplateGrid({ onCreated }: TemplateGridProps) {
       {TEMPLATES.map(template => {
         const name = t(`symbols.templates.names.${template.key}`);
         return (
-          <Touchable
+          <Control
             role="button"
             key={template.key}
             label={name}
@@ -53,7 +53,7 @@ export function TemplateGrid({ onCreated }: TemplateGridProps) {
             <AppText variant="caption" isCentered>
               {name}
             </AppText>
-          </Touchable>
+          </Control>
         );
       })}
     </View>

@@ -6,9 +6,8 @@ import { countSetup, type Setup } from '../../domain/setup';
 import type { ImportedSetup } from '../../formats/importedSetup';
 import { formatSetupCounts } from '../../localization/formatting';
 import { spacing } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
-import { ActionRow } from '../ActionRow';
 import { Dialog } from '../dialogs/Dialog';
+import { DialogActions } from '../dialogs/DialogActions';
 import { Notice } from '../Notice';
 import { RadioOption } from '../RadioOption';
 import { SettingsRow } from '../settings/SettingsRow';
@@ -73,19 +72,15 @@ export function ImportDialog({
       tone="warning"
       title={t('transfer.import.label')}
       actions={
-        <ActionRow>
-          <ActionButton
-            variant="tonal"
-            label={t('common.cancel')}
-            onPress={() => onClose()}
-          />
-          <ActionButton
-            variant={mode === 'merge' ? 'primary' : 'danger'}
-            label={t('transfer.import.confirm')}
-            isDisabled={isNothingChosen}
-            onPress={() => onClose({ mode, groupIds })}
-          />
-        </ActionRow>
+        <DialogActions
+          onCancel={() => onClose()}
+          confirm={{
+            variant: mode === 'merge' ? 'primary' : 'danger',
+            label: t('transfer.import.confirm'),
+            isDisabled: isNothingChosen,
+            onPress: () => onClose({ mode, groupIds }),
+          }}
+        />
       }
     >
       <ImportSummary prepared={prepared} />

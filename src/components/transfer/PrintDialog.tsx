@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Paper } from '../../domain/paper';
 import { colors } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
-import { ActionRow } from '../ActionRow';
 import { AppText } from '../AppText';
 import { Dialog } from '../dialogs/Dialog';
+import { DialogActions } from '../dialogs/DialogActions';
 import { SegmentedControl } from '../SegmentedControl';
 import { SettingsRow } from '../settings/SettingsRow';
 
@@ -33,17 +32,13 @@ export function PrintDialog({
       icon="printer-outline"
       title={t('print.title')}
       actions={
-        <ActionRow>
-          <ActionButton
-            variant="tonal"
-            label={t('common.cancel')}
-            onPress={() => onClose()}
-          />
-          <ActionButton
-            label={t('print.title')}
-            onPress={() => onClose({ action: 'print', paper })}
-          />
-        </ActionRow>
+        <DialogActions
+          onCancel={() => onClose()}
+          confirm={{
+            label: t('print.title'),
+            onPress: () => onClose({ action: 'print', paper }),
+          }}
+        />
       }
     >
       <AppText color={colors.secondaryText}>

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card, CARD_PADDING } from '../../components/Card';
 import { ChoiceFace } from '../../components/choice/ChoiceFace';
 import { EmptySlot } from '../../components/choice/EmptySlot';
-import { Touchable } from '../../components/Touchable';
+import { Control } from '../../components/Control';
 import { type BoardDraft, getStepCaptions } from '../../domain/board';
 import type { ButtonDraft } from '../../domain/buttonDraft';
 import { computeThumbnailLayout } from '../../domain/choiceLayout';
@@ -37,7 +37,7 @@ export function SlotGrid({ draft, contents, onPress }: SlotGridProps) {
               {t(`common.captions.${captions[slotIndex]}`)}
             </AppText>
           )}
-          <Touchable
+          <Control
             label={content ? getButtonName(t, content) : t('boards.emptySlot')}
             accessibilityHint={t('boards.editor.slot', {
               number: slotIndex + 1,
@@ -53,7 +53,7 @@ export function SlotGrid({ draft, contents, onPress }: SlotGridProps) {
             ) : (
               <EmptySlot size={size} isEditable />
             )}
-          </Touchable>
+          </Control>
         </View>
       ))}
     </Card>

@@ -5,7 +5,7 @@ import { Card, CARD_PADDING } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ThumbnailRow } from '../../components/choice/ThumbnailRow';
 import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
+import { Control } from '../../components/Control';
 import type { Board } from '../../domain/board';
 import { useSlotContents } from '../../hooks/useSlotContents';
 import { getButtonName } from '../../localization/formatting';
@@ -44,7 +44,7 @@ export function BoardCard({
 
   return (
     <Card style={[styles.card, { width }]}>
-      <Touchable
+      <Control
         label={board.name}
         accessibilityHint={`${layoutLabel}: ${slotNames.join(', ')}`}
         accessibilityActions={[
@@ -82,7 +82,7 @@ export function BoardCard({
             Math.max(MIN_THUMBNAIL_HEIGHT, width * THUMBNAIL_HEIGHT_RATIO),
           )}
         />
-      </Touchable>
+      </Control>
       <View style={[styles.corner, styles.handle]}>
         <DragHandle board={board} dragHandlers={dragHandlers} />
       </View>

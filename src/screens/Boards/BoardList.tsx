@@ -50,6 +50,8 @@ export function BoardList({ boards, header }: BoardListProps) {
         ListHeaderComponentStyle={styles.header}
         renderItem={({ item: board }) => (
           <View
+            // Unflattening the view when it is dimmed would cancel the drag.
+            collapsable={false}
             style={[styles.cell, board.id === draggedBoard?.id && styles.gap]}
           >
             {renderCard(board)}

@@ -6,7 +6,7 @@ import { Card, CARD_PADDING } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
-import { Touchable } from '../../components/Touchable';
+import { Control } from '../../components/Control';
 import {
   getTextColor,
   parseHexColor,
@@ -64,7 +64,7 @@ export function ColorCard({ color, onChange }: ColorCardProps) {
           const swatch = SWATCHES[name];
           const isSelected = swatch === color;
           return (
-            <Touchable
+            <Control
               key={name}
               role="radio"
               label={t(`buttons.color.names.${name}`)}
@@ -77,7 +77,7 @@ export function ColorCard({ color, onChange }: ColorCardProps) {
               ]}
             >
               {isSelected && <Icon name="check" color={getTextColor(swatch)} />}
-            </Touchable>
+            </Control>
           );
         })}
       </View>

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { Control } from '../../components/Control';
 import { colors, radii, spacing } from '../../styles/tokens';
 
 interface SourceTileProps {
@@ -20,7 +20,7 @@ export function SourceTile({
   onPress,
 }: SourceTileProps) {
   return (
-    <Touchable
+    <Control
       label={label}
       disabled={isDisabled}
       aria-busy={isBusy}
@@ -35,7 +35,7 @@ export function SourceTile({
       <AppText variant="chip" color={colors.primaryText}>
         {label}
       </AppText>
-    </Touchable>
+    </Control>
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { sizes } from '../styles/tokens';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface ControlProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader says. */
   label: string;
   onPress(): void;
@@ -24,12 +24,12 @@ export const PressObserverContext = createContext<
 >(() => {});
 
 /** The base of every control: a role, a label, a 48 pt target and press feedback. */
-export function Touchable({
+export function Control({
   label,
   onPress,
   style,
   ...pressableProps
-}: TouchableProps) {
+}: ControlProps) {
   const controlRef = useRef<HostInstance>(null);
   const reportPress = useContext(PressObserverContext);
   return (
