@@ -7,6 +7,7 @@ import {
 import { settingsChanged } from '../src/store/settingsSlice';
 import { itemsSaved } from '../src/store/setupSlice';
 import { type AppStore, createAppStore } from '../src/store/store';
+import type { FakeServices } from './createFakeServices';
 
 export interface StoredData extends Partial<Setup> {
   settings?: Partial<Settings>;
@@ -19,11 +20,15 @@ export function launchStore(services: PlatformServices): AppStore {
   return createAppStore(createServices(services));
 }
 
-/** Stores `data` as an earlier launch would have. */
+/** Stores `data` and its media files as an earlier launch would have. */
 export function seedStorage(
-  services: PlatformServices,
-  { settings = {}, ...setup }: StoredData,
+  services: FakeServices,
+  { settings = {}, media = {}, ...setup }: StoredData,
 ): void {
+  const { files, mediaDirectory } = services.fileSystem;
+  for (const [fileName, bytes] of Object.entries(media)) {
+    files.set(`${mediaDirectory}/${fileName}`, bytes);
+  }
   const store = launchStore(services);
   store.dispatch(itemsSaved(setup));
   store.dispatch(settingsChanged(settings));

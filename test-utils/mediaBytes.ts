@@ -11,7 +11,7 @@ export function joinBytes(...parts: Part[]): Uint8Array {
   return new Uint8Array(Buffer.concat(buffers));
 }
 
-function toBigEndian(value: number, byteCount: number): number[] {
+export function toBigEndian(value: number, byteCount: number): number[] {
   const buffer = Buffer.alloc(4);
   buffer.writeUInt32BE(value);
   return [...buffer.subarray(4 - byteCount)];
@@ -44,7 +44,7 @@ export function createJpegBytes({
   );
 }
 
-function createPngChunk(type: string, data: Part): Uint8Array {
+export function createPngChunk(type: string, data: Part): Uint8Array {
   const content = joinBytes(type, data);
   const crc = Buffer.alloc(4);
   crc.writeInt32BE(computeCrc32(content));

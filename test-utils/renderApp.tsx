@@ -23,10 +23,6 @@ export async function renderApp(
   services = createFakeServices(),
 ) {
   seedStorage(services, data);
-  const { fileSystem } = services;
-  for (const [fileName, bytes] of Object.entries(data.media ?? {})) {
-    fileSystem.files.set(`${fileSystem.mediaDirectory}/${fileName}`, bytes);
-  }
   await launchApp(services);
   return { services };
 }

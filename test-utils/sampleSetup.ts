@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { MAX_BOARD_NAME_LENGTH, resizeSlots } from '../src/domain/board';
 import { MAX_SPOKEN_TEXT_LENGTH, MAX_TEXT_LENGTH } from '../src/domain/button';
 import { createBoard, createButton } from './factories';
+import type { StoredData } from './launchStore';
 import {
   createJpegBytes,
   createM4aBytes,
@@ -9,7 +10,6 @@ import {
   createPngBytes,
   createSvgBytes,
 } from './mediaBytes';
-import type { DeviceData } from './transfer';
 
 const media = {
   'photo.jpg': createJpegBytes(),
@@ -59,7 +59,7 @@ export const SAMPLE_DATA = {
     }),
   ],
   settings: { startBoardId: 'board-Drinks', rate: 0.8, scanMode: 'oneSwitch' },
-} satisfies DeviceData;
+} satisfies StoredData;
 
 function createTextArbitrary(maxLength: number) {
   return fc.oneof(
@@ -97,6 +97,14 @@ const recordFields = {
   updatedAt: timestampArbitrary,
 };
 
+const imageArbitrary = fc.constantFrom(
+  ...[juice, more, picture].map(({ imageUri, imageWidth, imageHeight }) => ({
+    imageUri,
+    imageWidth,
+    imageHeight,
+  })),
+);
+
 const buttonArbitrary = fc
   .tuple(
     fc.record({
@@ -107,14 +115,9 @@ const buttonArbitrary = fc
       nextBoardId: fc.option(idArbitrary),
     }),
     fc.option(
-      fc.record(
-        {
-          text: fc.constant(''),
-          imageUri: fc.constantFrom('photo.jpg', 'logo.png', 'symbol.svg'),
-          imageWidth: fc.integer({ min: 1, max: 1024 }),
-          imageHeight: fc.integer({ min: 1, max: 1024 }),
-        },
-        { requiredKeys: ['imageUri', 'imageWidth', 'imageHeight'] },
+      fc.oneof(
+        imageArbitrary,
+        imageArbitrary.map(image => ({ ...image, text: '' })),
       ),
       { freq: 2 },
     ),
@@ -146,7 +149,7 @@ const boardArbitrary = fc
   );
 
 /** Seeding a device with it removes duplicate ids and clears dangling references. */
-export const deviceDataArbitrary: fc.Arbitrary<DeviceData> = fc.record({
+export const deviceDataArbitrary: fc.Arbitrary<StoredData> = fc.record({
   media: fc.constant(media),
   buttons: fc.array(buttonArbitrary),
   boards: fc.array(boardArbitrary, { maxLength: 6 }),

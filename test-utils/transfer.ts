@@ -15,11 +15,6 @@ import type {
 import { createFakeServices } from './createFakeServices';
 import { launchStore, seedStorage, type StoredData } from './launchStore';
 
-export interface DeviceData extends StoredData {
-  /** The media files by name. */
-  media?: Record<string, Uint8Array>;
-}
-
 export function createTask(): TaskOptions {
   return { signal: new AbortController().signal, onProgress: () => {} };
 }
@@ -50,11 +45,8 @@ export class TransferDevice {
   readonly services = createFakeServices();
   store;
 
-  constructor({ media = {}, ...data }: DeviceData = {}) {
+  constructor(data: StoredData = {}) {
     seedStorage(this.services, data);
-    Object.entries(media).forEach(([fileName, bytes]) =>
-      this.services.fileSystem.files.set(this.getMediaPath(fileName), bytes),
-    );
     this.store = launchStore(this.services);
   }
 
