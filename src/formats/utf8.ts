@@ -1,10 +1,3 @@
-// Hermes provides both classes, but React Native's type declarations omit them.
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
-declare const TextDecoder: new (
-  encoding: 'utf-8',
-  options: { fatal: boolean },
-) => { decode(bytes: Uint8Array, options?: { stream: boolean }): string };
-
 export function encodeUtf8(text: string): Uint8Array {
   return new TextEncoder().encode(text);
 }
@@ -16,5 +9,5 @@ export function createUtf8Decoder() {
 
 /** Drops a byte-order mark and replaces invalid sequences with U+FFFD. */
 export function decodeUtf8Lossy(bytes: Uint8Array): string {
-  return new TextDecoder('utf-8', { fatal: false }).decode(bytes);
+  return new TextDecoder().decode(bytes);
 }

@@ -1,6 +1,6 @@
 import type { ImageFile } from '../domain/buttonDraft';
 import { SYMBOL_SIZE } from '../domain/symbols/symbol';
-import { strToU8 } from 'fflate';
+import { encodeUtf8 } from '../formats/utf8';
 import type { Services } from './services';
 
 /** Writes `svg` to the cache as a draft image. */
@@ -9,6 +9,6 @@ export async function writeSymbolFile(
   svg: string,
 ): Promise<ImageFile> {
   const path = mediaLibrary.createCachePath('symbol.svg');
-  await fileSystem.writeBytes(path, strToU8(svg));
+  await fileSystem.writeBytes(path, encodeUtf8(svg));
   return { path, width: SYMBOL_SIZE, height: SYMBOL_SIZE };
 }

@@ -17,6 +17,7 @@ import {
 import { ImportError, type ImportErrorReason } from '../importError';
 import type { JsonObject } from '../json/jsonBuilder';
 import type { MediaKind } from '../media/acceptMedia';
+import { resolveImageSize } from '../media/imageSize';
 import type { StoredMedia } from '../media/importMedia';
 import type { BundleMedia } from './bundleMedia';
 import {
@@ -95,8 +96,7 @@ function convertButton(
       rejectRecord,
     ),
     imageUri: image?.fileName ?? null,
-    imageWidth: image ? fields.imageWidth || image.width : 0,
-    imageHeight: image ? fields.imageHeight || image.height : 0,
+    ...resolveImageSize(image, fields),
     recordingUri: recording?.fileName ?? null,
     recordingMs: recording && (fields.recordingMs ?? null),
     nextBoardId: fields.nextBoardId ?? null,

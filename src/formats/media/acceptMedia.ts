@@ -7,6 +7,7 @@ import {
   inspectAudio,
   inspectImage,
 } from './inspectMedia';
+import { removeLocation } from './removeLocation';
 import { sanitizeSvg } from './sanitizeSvg';
 
 export type MediaKind = 'image' | 'audio';
@@ -40,7 +41,7 @@ function acceptImage(bytes: Uint8Array): AcceptedMedia | null {
   }
   const size = orientSize(info, orientation);
   return {
-    bytes,
+    bytes: removeLocation(bytes, info),
     description: { kind: 'image', format, mime, extension, ...size },
   };
 }

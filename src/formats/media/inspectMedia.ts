@@ -1,8 +1,8 @@
 import { imageSize } from 'image-size';
+import { getSvgSize, toDrawableSvg } from '../../domain/svg/svgMarkup';
 import { decodeUtf8Lossy } from '../utf8';
 import { type AudioFormat, readAudioFormat } from './audioStructure';
 import { type RasterStructure, readRasterStructure } from './rasterStructure';
-import { getSvgSize, toDrawableSvg } from '../../domain/svg/svgMarkup';
 import { isWellFormedSvg } from './svgStructure';
 
 export type ImageFormat = RasterStructure['format'] | 'svg';

@@ -1,7 +1,7 @@
 import { unzlibSync } from 'fflate';
-import { concatBytes, createDataView, hasTag } from '../bytes';
+import { concatBytes, createDataView } from '../bytes';
+import { listPngChunks } from './imageBlocks';
 
-const SIGNATURE_LENGTH = 8;
 const HEADER_OFFSETS = {
   width: 16,
   bitDepth: 24,
@@ -13,18 +13,10 @@ const CHANNEL_COUNTS: Partial<Record<number, number>> = { 4: 2, 6: 4 };
 const FILTERS = { sub: 1, up: 2, average: 3, paeth: 4 };
 const OPAQUE = 255;
 
-function listChunks(bytes: Uint8Array, type: string): Uint8Array[] {
-  const view = createDataView(bytes);
-  const chunks: Uint8Array[] = [];
-  let offset = SIGNATURE_LENGTH;
-  while (!hasTag(bytes, offset + 4, 'IEND')) {
-    const dataEnd = offset + 8 + view.getUint32(offset);
-    if (hasTag(bytes, offset + 4, type)) {
-      chunks.push(bytes.subarray(offset + 8, dataEnd));
-    }
-    offset = dataEnd + 4;
-  }
-  return chunks;
+function listChunkData(bytes: Uint8Array, type: string): Uint8Array[] {
+  return listPngChunks(bytes)
+    .filter(chunk => chunk.type === type)
+    .map(chunk => chunk.bytes.subarray(8, -4));
 }
 
 /** Returns the value that `filter` stores for an opaque sample whose neighbours are opaque or absent. */
@@ -52,7 +44,7 @@ function getFilteredAlpha(filter: number, x: number, y: number): number {
 export function isOpaquePng(bytes: Uint8Array): boolean {
   const channelCount = CHANNEL_COUNTS[bytes[HEADER_OFFSETS.colorType]];
   if (channelCount === undefined) {
-    return listChunks(bytes, 'tRNS').length === 0;
+    return listChunkData(bytes, 'tRNS').length === 0;
   }
   if (bytes[HEADER_OFFSETS.interlace] !== 0) {
     return false;
@@ -61,7 +53,7 @@ export function isOpaquePng(bytes: Uint8Array): boolean {
   const sampleLength = bytes[HEADER_OFFSETS.bitDepth] / 8;
   const pixelLength = channelCount * sampleLength;
   const rowLength = 1 + width * pixelLength;
-  const rows = unzlibSync(concatBytes(listChunks(bytes, 'IDAT')));
+  const rows = unzlibSync(concatBytes(listChunkData(bytes, 'IDAT')));
 
   for (let y = 0; y * rowLength < rows.length; y += 1) {
     const filter = rows[y * rowLength];

@@ -1,55 +1,51 @@
 import { buf as computeCrc32 } from 'crc-32';
-import { createDataView, hasTag, readTag } from '../bytes';
+import { createDataView, hasTag } from '../bytes';
+import {
+  type Block,
+  getEndOffset,
+  JPEG_END_OF_IMAGE,
+  JPEG_SIGNATURE,
+  listJpegSegments,
+  listPngChunks,
+  listWebpChunks,
+  PNG_SIGNATURE,
+} from './imageBlocks';
 
 export interface RasterStructure {
   format: 'jpeg' | 'png' | 'gif' | 'webp';
   hasTransparency: boolean;
 }
 
-export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 const PNG_COLOR_TYPE_OFFSET = 25;
 const PNG_ALPHA_FLAG = 4;
-const JPEG_START_OF_SCAN = 0xda;
-const JPEG_END_OF_IMAGE = 0xd9;
 const GIF_EXTENSION = 0x21;
 const GIF_IMAGE = 0x2c;
 const GIF_TRAILER = 0x3b;
 const GIF_GRAPHIC_CONTROL = 0xf9;
 
+/** Decoders ignore a bad CRC in ancillary chunks, whose type starts in lower case. */
+function isCorruptPngChunk({ type, bytes }: Block<string>): boolean {
+  return (
+    type < 'a' &&
+    computeCrc32(bytes.subarray(4, -4)) !==
+      createDataView(bytes).getInt32(bytes.length - 4)
+  );
+}
+
 function readPng(bytes: Uint8Array): RasterStructure | null {
-  const view = createDataView(bytes);
-  const chunkTypes = new Set<string>();
-  let offset = PNG_SIGNATURE.length;
-  while (!chunkTypes.has('IEND')) {
-    const crcOffset = offset + 8 + view.getUint32(offset);
-    const type = readTag(bytes, offset + 4, 4);
-    const expectedCrc = view.getInt32(crcOffset);
-    // Decoders ignore a bad CRC in ancillary chunks, whose type starts in lower case.
-    if (
-      type < 'a' &&
-      computeCrc32(bytes.subarray(offset + 4, crcOffset)) !== expectedCrc
-    ) {
-      return null;
-    }
-    chunkTypes.add(type);
-    offset = crcOffset + 4;
-  }
+  const chunks = listPngChunks(bytes);
+  const chunkTypes = chunks.map(chunk => chunk.type);
   const hasAlpha = (bytes[PNG_COLOR_TYPE_OFFSET] & PNG_ALPHA_FLAG) !== 0;
-  return chunkTypes.has('IDAT')
-    ? { format: 'png', hasTransparency: hasAlpha || chunkTypes.has('tRNS') }
+  return chunkTypes.includes('IDAT') && !chunks.some(isCorruptPngChunk)
+    ? {
+        format: 'png',
+        hasTransparency: hasAlpha || chunkTypes.includes('tRNS'),
+      }
     : null;
 }
 
 function readJpeg(bytes: Uint8Array): RasterStructure | null {
-  const view = createDataView(bytes);
-  let offset = 2;
-  while (view.getUint8(offset + 1) !== JPEG_START_OF_SCAN) {
-    if (bytes[offset] !== 0xff) {
-      return null;
-    }
-    const isFillByte = bytes[offset + 1] === 0xff;
-    offset += isFillByte ? 1 : 2 + view.getUint16(offset + 2);
-  }
+  const offset = getEndOffset(listJpegSegments(bytes));
   // Some cameras append their own data after the end marker.
   let endOffset = bytes.lastIndexOf(JPEG_END_OF_IMAGE);
   while (endOffset > offset && bytes[endOffset - 1] !== 0xff) {
@@ -86,7 +82,7 @@ function readGif(bytes: Uint8Array): RasterStructure | null {
 }
 
 function readWebp(bytes: Uint8Array): RasterStructure | null {
-  if (8 + createDataView(bytes).getUint32(4, true) > bytes.length) {
+  if (listWebpChunks(bytes).length === 0) {
     return null;
   }
   const hasTransparency =
@@ -97,7 +93,7 @@ function readWebp(bytes: Uint8Array): RasterStructure | null {
 
 /** Walks the blocks of a raster image. Returns null, or throws a RangeError, unless they are complete. */
 export function readRasterStructure(bytes: Uint8Array): RasterStructure | null {
-  if (hasTag(bytes, 0, '\xff\xd8\xff')) {
+  if (hasTag(bytes, 0, JPEG_SIGNATURE)) {
     return readJpeg(bytes);
   }
   if (hasTag(bytes, 0, PNG_SIGNATURE)) {

@@ -1,5 +1,5 @@
-import { decodeUtf8Lossy, encodeUtf8 } from '../utf8';
 import { extractSvgElement, toDrawableSvg } from '../../domain/svg/svgMarkup';
+import { decodeUtf8Lossy, encodeUtf8 } from '../utf8';
 
 const LOCAL_TARGET = String.raw`(?:#|data:(?:image/(?:png|jpe?g|gif|webp)|font/))`;
 const ATTRIBUTE_VALUE = String.raw`(?:"[^"]*"?|'[^']*'?|[^\s>]*)`;

@@ -7,6 +7,7 @@ import { collapseWhitespace, isWithinLength } from '../../domain/text';
 import type { Omissions } from '../importedSetup';
 import { ensureVisibleContent, shortenText } from '../importedText';
 import type { ImportContext } from '../io';
+import { resolveImageSize } from '../media/imageSize';
 import { parseObfColor } from './obfColor';
 import type { ObfButton } from './obfSchema';
 import type { SourceButton } from './sourceBoard';
@@ -79,8 +80,7 @@ export function convertButton(
     spokenText: shortenText(spokenText, MAX_SPOKEN_TEXT_LENGTH),
     imageUri: image?.fileName ?? null,
     // The format's own width and height are often those of a cell, not of the picture.
-    imageWidth: image ? extension?.imageWidth || image.width : 0,
-    imageHeight: image ? extension?.imageHeight || image.height : 0,
+    ...resolveImageSize(image, extension),
     bgColor: parseObfColor(fields.background_color),
     recordingUri: sound?.stored?.fileName ?? null,
     recordingMs: sound?.stored ? recordingMs : null,

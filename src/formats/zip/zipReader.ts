@@ -3,7 +3,7 @@ import { Inflate } from 'fflate';
 import { createDataView, hasTag } from '../bytes';
 import { ImportError } from '../importError';
 import type { ByteSource, ReportProgress } from '../io';
-import { PNG_SIGNATURE } from '../media/rasterStructure';
+import { PNG_SIGNATURE } from '../media/imageBlocks';
 import {
   readDeclaredRange,
   readZipDirectory,
