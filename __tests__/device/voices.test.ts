@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Voice as EngineVoice } from 'react-native-tts';
-import { selectVoice } from '../../src/domain/voice';
+import { rankVoices } from '../../src/domain/voice';
 import { listOfflineVoices } from '../../src/services/device/voices';
 import { createEngineVoice } from '../../test-utils/libraries/FakeTts';
 
@@ -13,7 +13,7 @@ const ANDROID_VOICES = [
 
 function getDefaultVoiceId(voices: EngineVoice[], languageTag: string) {
   const preference = { voiceId: null, languageTags: [languageTag] };
-  return selectVoice(listOfflineVoices(voices), preference)?.id;
+  return rankVoices(listOfflineVoices(voices), preference).at(0)?.id;
 }
 
 test.each(['networkConnectionRequired', 'notInstalled'])(

@@ -14,25 +14,21 @@ export interface VoicePreference {
 }
 
 /**
- * Returns the preferred voice, else the first one for the most preferred
- * language (same region first), else any voice, else null.
+ * Orders `voices` by preference: the preferred voice, then those of each
+ * preferred language (same region first), then the others.
  */
-export function selectVoice(
+export function rankVoices(
   voices: readonly Voice[],
   { voiceId, languageTags }: VoicePreference,
-): Voice | null {
+): Voice[] {
   const languageMatches = languageTags.flatMap(tag => [
-    voices.find(voice => voice.languageTag === tag),
-    voices.find(
+    ...voices.filter(voice => voice.languageTag === tag),
+    ...voices.filter(
       voice => getLanguageCode(voice.languageTag) === getLanguageCode(tag),
     ),
   ]);
-  const candidates = [
-    voices.find(voice => voice.id === voiceId),
-    ...languageMatches,
-    voices[0],
-  ];
-  return candidates.find(voice => voice !== undefined) ?? null;
+  const preferredVoices = voices.filter(voice => voice.id === voiceId);
+  return [...new Set([...preferredVoices, ...languageMatches, ...voices])];
 }
 
 /** Groups `voices` by language, in the order of `preferredTags` and then of the language codes. */

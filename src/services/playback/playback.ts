@@ -49,9 +49,12 @@ export function createPlayback(
     onEnd?.();
   }
 
-  async function speakText(request: Request): Promise<boolean> {
-    const requestPreferences = request.speechOverrides
-      ? { ...preferences, ...request.speechOverrides }
+  async function speakText(
+    request: Request,
+    overrides: PlayOptions['speechOverrides'],
+  ): Promise<boolean> {
+    const requestPreferences = overrides
+      ? { ...preferences, ...overrides }
       : preferences;
     const isConfigured =
       speaker.isConfigured(requestPreferences) ||
@@ -68,11 +71,16 @@ export function createPlayback(
     return didFinish;
   }
 
-  /** The recording first, then speech, then speech again in case the voice had been removed. */
+  /** The recording first, then speech, then speech from a new voice list, then another voice. */
   function listAttempts(request: Request): (() => Promise<boolean>)[] {
-    const { recording, text } = request.sound;
-    const speak = () => speakText(request);
-    const speechAttempts = text === '' ? [] : [speak, speak];
+    const {
+      sound: { recording, text },
+      speechOverrides,
+    } = request;
+    const speak = () => speakText(request, speechOverrides);
+    const speakInOtherVoice = () =>
+      speakText(request, { ...speechOverrides, skipsBestVoice: true });
+    const speechAttempts = text === '' ? [] : [speak, speak, speakInOtherVoice];
     if (recording === null) {
       return speechAttempts;
     }
