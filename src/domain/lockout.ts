@@ -2,7 +2,7 @@ import type { LockSettings } from './settings';
 
 export const PASSCODE_LENGTH = 4;
 export const MAX_FAILED_TRIES = 5;
-export const LOCKOUT_MS = 30_000;
+const LOCKOUT_MS = 30_000;
 
 export type LockoutState = Pick<LockSettings, 'failedTries' | 'lockoutUntil'>;
 

@@ -11,7 +11,7 @@ export const selectSettings = (state: RootState) => state.settings;
 export const selectButtons = (state: RootState) => state.setup.buttons;
 export const selectBoards = (state: RootState) => state.setup.boards;
 
-export const selectButtonsById = createSelector(
+const selectButtonsById = createSelector(
   selectButtons,
   buttons => new Map(buttons.map(button => [button.id, button])),
 );

@@ -8,23 +8,30 @@ const journalSchema = z.record(z.string(), z.string());
 
 type Values = Record<string, string>;
 
+type JournalStatus = 'intact' | 'invalid' | 'unreadable';
+
 /** Adds atomic writes of several keys to a storage that is atomic for one. */
 export interface JournaledStorage {
+  /** As found at launch. Unless intact, the journal is ignored, and the first write moves it to a backup key. */
+  journalStatus: JournalStatus;
   read(key: string): string | undefined;
   /** Stores all of `values`, or throws having stored none. */
   writeAll(values: Values): void;
 }
 
-function readJournal(storage: KeyValueStorage): Values {
+function readJournal(storage: KeyValueStorage): {
+  values: Values;
+  status: JournalStatus;
+} {
   let text: string | undefined;
   try {
-    text = storage.read(JOURNAL_KEY);
-    return text === undefined ? {} : journalSchema.parse(JSON.parse(text));
+    text = storage.read(JOURNAL_KEY) ?? '{}';
+    return { values: journalSchema.parse(JSON.parse(text)), status: 'intact' };
   } catch {
-    if (writeBackup(storage, JOURNAL_KEY, text ?? '')) {
-      storage.remove(JOURNAL_KEY);
-    }
-    return {};
+    return {
+      values: {},
+      status: text === undefined ? 'unreadable' : 'invalid',
+    };
   }
 }
 
@@ -36,7 +43,9 @@ function readJournal(storage: KeyValueStorage): Values {
 export function createJournaledStorage(
   storage: KeyValueStorage,
 ): JournaledStorage {
-  let journal = readJournal(storage);
+  const initialJournal = readJournal(storage);
+  let journal = initialJournal.values;
+  let hasBrokenJournal = initialJournal.status !== 'intact';
 
   function applyJournal(): void {
     try {
@@ -51,8 +60,14 @@ export function createJournaledStorage(
   }
 
   return {
+    journalStatus: initialJournal.status,
     read: key => journal[key] ?? storage.read(key),
     writeAll(values) {
+      if (hasBrokenJournal) {
+        writeBackup(storage, JOURNAL_KEY);
+        storage.remove(JOURNAL_KEY);
+        hasBrokenJournal = false;
+      }
       const entries = Object.entries(values);
       if (entries.length <= 1 && Object.keys(journal).length === 0) {
         entries.forEach(([key, value]) => storage.write(key, value));

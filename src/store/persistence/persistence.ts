@@ -23,14 +23,13 @@ export function openPersistence(storage: KeyValueStorage): Persistence {
   const journaledStorage = createJournaledStorage(storage);
   /** Keys whose stored value is not fully represented in memory and has no backup yet. */
   const keysToBackUp = new Set<StorageKey>();
-  /** Keys whose read failed; they are overwritten only when their value changes. */
-  const unreadableKeys = new Set<StorageKey>();
+  let hasFailedRead = journaledStorage.journalStatus === 'unreadable';
 
   function readText(key: StorageKey): string | undefined {
     try {
       return journaledStorage.read(key);
     } catch {
-      unreadableKeys.add(key);
+      hasFailedRead = true;
       keysToBackUp.add(key);
       return undefined;
     }
@@ -55,9 +54,7 @@ export function openPersistence(storage: KeyValueStorage): Persistence {
 
   function writeValues(values: StoredValues, keys: StorageKey[]): void {
     for (const key of keys.filter(candidate => keysToBackUp.has(candidate))) {
-      if (!writeBackup(storage, key, readText(key) ?? '')) {
-        throw new Error(`Cannot overwrite key "${key}": its backup failed`);
-      }
+      writeBackup(storage, key, journaledStorage);
       keysToBackUp.delete(key);
     }
     journaledStorage.writeAll(
@@ -79,22 +76,25 @@ export function openPersistence(storage: KeyValueStorage): Persistence {
     const boards = loadValue('boards');
     const settings = loadValue('settings');
     const setup = normalizeSetup({ buttons, boards });
-    if (keysToBackUp.size === 0) {
-      return { ...setup, settings };
-    }
-    // References to the lost records have been cleared, so their holders need a backup too.
+    // Stored data has no dangling reference, so one that was cleared means a lost record.
     if (setup.buttons !== buttons) {
       keysToBackUp.add('buttons');
     }
     if (setup.boards !== boards) {
       keysToBackUp.add('boards');
     }
+    if (
+      keysToBackUp.size === 0 &&
+      journaledStorage.journalStatus === 'intact'
+    ) {
+      return { ...setup, settings };
+    }
     const repairedValues = {
       ...setup,
       settings: { ...settings, hasUnreportedDataLoss: true },
     };
     // A failed read may succeed on the next launch, so nothing is replaced after one.
-    if (unreadableKeys.size === 0) {
+    if (!hasFailedRead) {
       storeRepairs(repairedValues);
     }
     return repairedValues;
