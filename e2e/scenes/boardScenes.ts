@@ -48,8 +48,14 @@ export const BOARD_SCENES: Record<string, Scene> = {
     data: {},
     async act({ page, t, press }) {
       await press(t('boards.quickChoice'));
-      await page.getByRole('textbox').nth(0).fill('Chocolate');
-      await page.getByRole('textbox').nth(1).fill('Pizza');
+      await page
+        .getByRole('textbox')
+        .nth(0)
+        .fill(t('symbols.templates.buttons.juice'));
+      await page
+        .getByRole('textbox')
+        .nth(1)
+        .fill(t('symbols.templates.buttons.milk'));
     },
   },
 };

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   },
   texts: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 84,
     maxWidth: '100%',
     paddingVertical: spacing.xs,
   },

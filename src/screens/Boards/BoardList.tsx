@@ -40,6 +40,8 @@ export function BoardList({ boards, header }: BoardListProps) {
   return (
     <View style={styles.container}>
       <FlashList
+        // A card would otherwise keep the height of its former row after a rotation.
+        key={columnCount}
         ref={listRef}
         data={orderedBoards}
         numColumns={columnCount}

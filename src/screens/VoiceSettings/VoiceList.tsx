@@ -62,6 +62,7 @@ export function VoiceList({ voices }: { voices: Voice[] }) {
 
   return (
     <FlashList
+      key={columnCount}
       data={items}
       numColumns={columnCount}
       getItemType={item => typeof item}
