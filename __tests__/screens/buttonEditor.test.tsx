@@ -36,6 +36,16 @@ test('saves a colour typed in the hex field', async () => {
   expect(readButton().bgColor).toBe('#FF8800');
 });
 
+test('keeps the earlier colour while the hex text is incomplete', async () => {
+  const { readButton } = await editJuice({ bgColor: '#FDE047' });
+
+  await typeText('Other colour', '#123');
+  await typeText('Other colour', '#12345');
+  await pressButtons('Save');
+
+  expect(readButton().bgColor).toBe('#FDE047');
+});
+
 test('explains an invalid hex colour', async () => {
   await editJuice();
 

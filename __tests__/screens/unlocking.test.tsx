@@ -140,6 +140,15 @@ describe('a forgotten passcode', () => {
     expect(screen.getByText('Set a screen lock first')).toBeOnTheScreen();
     expect(isLocked()).toBe(true);
   });
+
+  test('gives the board back 20 s after that explanation', async () => {
+    services.keychain.ownerAuthentication = 'noScreenLock';
+    await pressButtons('Forgot passcode?');
+
+    await advanceTime(20_000);
+
+    expect(screen.queryByText('Set a screen lock first')).toBeNull();
+  });
 });
 
 test('unlocks and asks for a new passcode when the keychain has no entry', async () => {

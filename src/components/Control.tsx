@@ -12,7 +12,8 @@ import { sizes } from '../styles/tokens';
 interface ControlProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** What a screen reader says. */
   label: string;
-  onPress(): void;
+  /** While a returned promise is pending, further presses are ignored. */
+  onPress(): unknown;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +33,21 @@ export function Control({
 }: ControlProps) {
   const controlRef = useRef<HostInstance>(null);
   const reportPress = useContext(PressObserverContext);
+  const isPending = useRef(false);
+
+  async function handlePress() {
+    if (isPending.current) {
+      return;
+    }
+    isPending.current = true;
+    reportPress(controlRef);
+    try {
+      await onPress();
+    } finally {
+      isPending.current = false;
+    }
+  }
+
   return (
     <Pressable
       ref={controlRef}
@@ -39,8 +55,7 @@ export function Control({
       aria-label={label}
       {...pressableProps}
       onPress={() => {
-        reportPress(controlRef);
-        onPress();
+        void handlePress();
       }}
       style={({ pressed }) => [
         styles.target,

@@ -3,6 +3,8 @@ import type { LockSettings } from './settings';
 export const PASSCODE_LENGTH = 4;
 export const MAX_FAILED_TRIES = 5;
 const LOCKOUT_MS = 30_000;
+/** Gives the board back to a communicator who opened a dialog by accident. */
+export const IDLE_TIMEOUT_MS = 20_000;
 
 export type LockoutState = Pick<LockSettings, 'failedTries' | 'lockoutUntil'>;
 

@@ -10,6 +10,7 @@ import {
   type MenuOptions,
 } from '../components/dialogs/MenuDialog';
 import { useServices } from './useServices';
+import { useToast } from './useToast';
 
 /**
  * Shows a dialog once those before it have closed. Resolves after it has left
@@ -25,7 +26,7 @@ export const IsDialogOpenContext = createContext(false);
 
 type MessageOptions = Pick<
   ConfirmOptions,
-  'icon' | 'tone' | 'title' | 'message'
+  'icon' | 'tone' | 'title' | 'message' | 'timeoutMs'
 >;
 
 export function useIsDialogOpen(): boolean {
@@ -44,6 +45,7 @@ export function useDialogs() {
   const open = useOpenDialog();
   const { t } = useTranslation();
   const { system } = useServices();
+  const showToast = useToast();
 
   /** Resolves with whether the confirming action was chosen. */
   async function confirm(options: ConfirmOptions): Promise<boolean> {
@@ -70,7 +72,9 @@ export function useDialogs() {
       cancelLabel: t('common.notNow'),
     });
     if (isAccepted) {
-      await system.openSettings();
+      await system
+        .openSettings()
+        .catch(() => showToast('error', t('common.openSettingsFailed')));
     }
   }
 

@@ -5,7 +5,7 @@ import {
   type UnlockOutcome,
 } from '../components/passcode/UnlockDialog';
 import { hasFilledSlot } from '../domain/board';
-import { NO_LOCKOUT } from '../domain/lockout';
+import { IDLE_TIMEOUT_MS, NO_LOCKOUT } from '../domain/lockout';
 import { useAppDispatch, useAppStore } from '../store/hooks';
 import { checkPasscodeAbsence, savePasscode } from '../store/lockThunks';
 import { selectBoard, selectLockedBoard } from '../store/selectors';
@@ -26,13 +26,19 @@ export function useLock() {
   const showToast = useToast();
 
   async function askForNewPasscode(): Promise<boolean> {
-    const isSaved = await dialogs.open<boolean>(close => (
-      <NewPasscodeDialog
-        onSave={passcode => dispatch(savePasscode(passcode))}
-        onClose={close}
-      />
+    const passcode = await dialogs.open<string>(close => (
+      <NewPasscodeDialog onClose={close} />
     ));
-    return isSaved === true;
+    if (passcode === undefined) {
+      return false;
+    }
+    try {
+      await dispatch(savePasscode(passcode));
+      return true;
+    } catch {
+      showToast('error', t('lock.saveFailed'));
+      return false;
+    }
   }
 
   async function replacePasscode(): Promise<void> {
@@ -50,6 +56,9 @@ export function useLock() {
         icon: 'cellphone-lock',
         title: t('lock.noScreenLock.title'),
         message: t('lock.noScreenLock.message'),
+        timeoutMs: store.getState().settings.locked
+          ? IDLE_TIMEOUT_MS
+          : undefined,
       });
     }
     return outcome === 'authenticated';

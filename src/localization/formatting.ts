@@ -2,18 +2,17 @@ import type { TFunction } from 'i18next';
 import { Platform } from 'react-native';
 import type { SetupCounts } from '../domain/setup';
 
-const MAX_LISTED_NAME_COUNT = 12;
-
-/** Quotes and joins the names of `items`, and counts those beyond the first twelve. */
+/** Quotes and joins the names of `items`, and counts those beyond `maxNameCount`. */
 export function formatNameList(
   t: TFunction,
   items: readonly { name: string }[],
+  maxNameCount = Infinity,
 ): string {
   const names = items
-    .slice(0, MAX_LISTED_NAME_COUNT)
+    .slice(0, maxNameCount)
     .map(({ name }) => t('common.quotedName', { name }))
     .join(', ');
-  const count = items.length - MAX_LISTED_NAME_COUNT;
+  const count = items.length - maxNameCount;
   return count > 0 ? t('common.nameListOverflow', { names, count }) : names;
 }
 

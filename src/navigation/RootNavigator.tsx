@@ -1,4 +1,4 @@
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { DialogProvider } from '../components/dialogs/DialogProvider';
 import { useLanguageSync } from '../hooks/useLanguageSync';
@@ -12,14 +12,25 @@ const UnlockedNavigator = lazy(async () => ({
   default: (await import('./UnlockedNavigator')).UnlockedNavigator,
 }));
 
+/** Counts the changes of `isLocked` to true. */
+function useLockCount(isLocked: boolean): number {
+  const [last, setLast] = useState({ isLocked, lockCount: 0 });
+  if (last.isLocked !== isLocked) {
+    setLast({ isLocked, lockCount: last.lockCount + Number(isLocked) });
+  }
+  return last.lockCount;
+}
+
 export function RootNavigator() {
   const isLocked = useAppSelector(state => state.settings.locked);
+  const lockCount = useLockCount(isLocked);
   useSpeechSync();
   useLanguageSync();
   useLaunchCleanup();
 
   return (
-    <DialogProvider>
+    // Locking replaces the provider, so no dialog of earlier work can appear over the board.
+    <DialogProvider key={lockCount}>
       <StatusBar barStyle="dark-content" />
       <Suspense>
         {isLocked ? <LockedNavigator /> : <UnlockedNavigator />}

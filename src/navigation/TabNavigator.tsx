@@ -2,6 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useOpenedFileImport } from '../hooks/useOpenedFileImport';
 import { BoardsScreen } from '../screens/Boards/BoardsScreen';
 import { ButtonsScreen } from '../screens/Buttons/ButtonsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -15,6 +16,7 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  useOpenedFileImport();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

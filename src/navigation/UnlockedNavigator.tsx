@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useOpenedFileImport } from '../hooks/useOpenedFileImport';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { BoardEditorScreen } from '../screens/BoardEditor/BoardEditorScreen';
 import { ButtonEditorScreen } from '../screens/ButtonEditor/ButtonEditorScreen';
@@ -21,7 +20,6 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 export function UnlockedNavigator() {
   const animation = useReducedMotion() ? 'none' : 'default';
-  useOpenedFileImport();
 
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors, type Tone } from '../../styles/tokens';
 import { ActionButton } from '../ActionButton';
@@ -17,6 +18,8 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
   /** Gives the emphasis to the cancelling action. */
   isCancelPreferred?: boolean;
+  /** Cancels the dialog after this time. */
+  timeoutMs?: number;
 }
 
 interface ConfirmDialogProps extends ConfirmOptions {
@@ -32,10 +35,20 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isCancelPreferred = false,
+  timeoutMs,
   onClose,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const emphasis = isDestructive ? 'danger' : 'primary';
+
+  useEffect(() => {
+    if (timeoutMs === undefined) {
+      return undefined;
+    }
+    const timer = setTimeout(() => onClose(false), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [timeoutMs, onClose]);
+
   return (
     <Dialog
       icon={icon}

@@ -4,33 +4,23 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { PasscodeDialog } from './PasscodeDialog';
 
 interface NewPasscodeDialogProps {
-  onSave(passcode: string): Promise<void>;
-  onClose(isSaved: boolean): void;
+  /** Called with the passcode once it has been typed twice, or without one on cancel. */
+  onClose(passcode?: string): void;
 }
 
-export function NewPasscodeDialog({ onSave, onClose }: NewPasscodeDialogProps) {
+export function NewPasscodeDialog({ onClose }: NewPasscodeDialogProps) {
   const { t } = useTranslation();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [error, setError] = useState<string>();
   const isRepeating = firstEntry !== null;
   useAnnouncement(isRepeating ? t('lock.repeat') : error);
 
-  function restartEntry(message: string) {
-    setFirstEntry(null);
-    setError(message);
-  }
-
-  async function submitPasscode(passcode: string) {
-    if (!isRepeating) {
-      setFirstEntry(passcode);
-      setError(undefined);
-    } else if (passcode !== firstEntry) {
-      restartEntry(t('lock.mismatch'));
+  function submitPasscode(passcode: string) {
+    if (passcode === firstEntry) {
+      onClose(passcode);
     } else {
-      await onSave(passcode).then(
-        () => onClose(true),
-        () => restartEntry(t('lock.saveFailed')),
-      );
+      setFirstEntry(isRepeating ? null : passcode);
+      setError(isRepeating ? t('lock.mismatch') : undefined);
     }
   }
 
@@ -40,7 +30,7 @@ export function NewPasscodeDialog({ onSave, onClose }: NewPasscodeDialogProps) {
       hint={t('lock.chooseHint')}
       error={error}
       onSubmit={submitPasscode}
-      onCancel={() => onClose(false)}
+      onCancel={() => onClose()}
     />
   );
 }

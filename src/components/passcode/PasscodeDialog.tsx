@@ -18,7 +18,7 @@ interface PasscodeDialogProps {
   extraAction?: ReactNode;
   onInput?(): void;
   /** Called with the fourth digit. The entry is cleared when it resolves. */
-  onSubmit(passcode: string): Promise<void>;
+  onSubmit(passcode: string): void | Promise<void>;
   onCancel(): void;
 }
 

@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IDLE_TIMEOUT_MS } from '../../domain/lockout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePasscodeCheck } from '../../hooks/usePasscodeCheck';
 import { ActionButton } from '../ActionButton';
 import { PasscodeDialog } from './PasscodeDialog';
-
-/** Gives the board back to a communicator who opened the dialog by accident. */
-const IDLE_TIMEOUT_MS = 20_000;
 
 export type UnlockOutcome = 'verified' | 'forgotten';
 

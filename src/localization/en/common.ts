@@ -9,6 +9,8 @@ export const common = {
   clearSearch: 'Clear search',
   search: 'Search',
   noMatches: 'Nothing has that name.',
+  openSettingsFailed:
+    "Couldn't open the settings. Open them from the home screen.",
   picture: 'Picture',
   saveFailed:
     "Couldn't save. Free up some space on this device, then try again.",

@@ -5,6 +5,7 @@ export const media = {
     photos: 'Photos',
     clipboard: 'Paste',
   },
+  addingPicture: 'Adding the picture…',
   removePicture: 'Remove picture',
   imageFailures: {
     emptyClipboard: 'Clipboard has no image',

@@ -5,7 +5,7 @@ export const buttons: Strings['buttons'] = {
   pickerTitle: 'Elige un botón',
   newButton: 'Nuevo botón',
   search_one: 'Buscar en {{count}} botón',
-  search_other: 'Buscar en {{count}} botones',
+  search_other: 'Buscar entre {{count}} botones',
   hasRecording: 'Tiene una grabación',
   empty: {
     title: 'Aún no hay botones',
@@ -27,7 +27,7 @@ export const buttons: Strings['buttons'] = {
     says: 'Dice',
     saysPlaceholder: 'Lo mismo que el texto',
     saysHint: 'Opcional. Una frase entera, o un nombre escrito como suena.',
-    nextBoard: 'Después abrir',
+    nextBoard: 'Abrir después',
     noNextBoard: 'Ningún tablero',
     usedOn_one:
       'Está en el tablero {{names}}. Los cambios también se verán allí.',

@@ -11,6 +11,8 @@ export const common: Strings['common'] = {
   clearSearch: 'Borrar búsqueda',
   search: 'Buscar',
   noMatches: 'No hay nada con ese nombre.',
+  openSettingsFailed:
+    'No se pudieron abrir los ajustes. Ábrelos desde la pantalla de inicio.',
   picture: 'Imagen',
   saveFailed:
     'No se pudo guardar. Libera espacio en el dispositivo e inténtalo de nuevo.',

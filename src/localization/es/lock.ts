@@ -38,7 +38,7 @@ export const lock: Strings['lock'] = {
   noScreenLock: {
     title: 'Primero protege el dispositivo',
     message:
-      'Sayso usa el bloqueo de pantalla para comprobar que eres tú. Crea un código o PIN en los ajustes del dispositivo y vuelve a tocar ¿Olvidaste el código? Tus tableros están a salvo.',
+      'Sayso usa el bloqueo de pantalla para comprobar que eres tú. Crea un código o PIN en los ajustes del dispositivo y vuelve a tocar «¿Olvidaste el código?». Tus tableros están a salvo.',
   },
   importRefused: 'Desbloquea Sayso y vuelve a abrir el archivo.',
 };

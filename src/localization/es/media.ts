@@ -7,6 +7,7 @@ export const media: Strings['media'] = {
     photos: 'Fotos',
     clipboard: 'Pegar',
   },
+  addingPicture: 'Añadiendo la imagen…',
   removePicture: 'Quitar imagen',
   imageFailures: {
     emptyClipboard: 'No hay ninguna imagen en el portapapeles',

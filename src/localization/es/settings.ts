@@ -9,7 +9,7 @@ export const settings: Strings['settings'] = {
     systemHint: 'Usa el idioma del dispositivo',
   },
   speech: {
-    title: 'Habla',
+    title: 'Voz y habla',
     voice: 'Voz',
     rate: 'Velocidad',
     pitch: 'Tono',

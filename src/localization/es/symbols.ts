@@ -4,9 +4,9 @@ export const symbols: Strings['symbols'] = {
   symbolLabel: 'Símbolo: {{label}}',
   suggestions: 'Símbolos sugeridos',
   loadFailed:
-    'No se han podido cargar los símbolos. Las palabras y las fotos siguen funcionando. Reinicia Sayso para volver a intentarlo.',
+    'No se pudieron cargar los símbolos. Las palabras y las fotos siguen funcionando. Reinicia Sayso para volver a intentarlo.',
   picker: {
-    search: 'Buscar una palabra',
+    search: 'Buscar símbolos',
     loading: 'Cargando símbolos',
     category: 'Categoría',
     skinTone: 'Tono de piel',
@@ -62,7 +62,7 @@ export const symbols: Strings['symbols'] = {
       firstThen: 'Primero y después',
       feelings: 'Emociones',
       drinks: 'Bebidas',
-      morning: 'Rutina de mañana',
+      morning: 'Rutina de la mañana',
       pain: 'Dónde me duele',
     },
     buttons: {
@@ -76,7 +76,7 @@ export const symbols: Strings['symbols'] = {
       park: 'Parque',
       happy: 'Feliz',
       sad: 'Triste',
-      angry: 'Enfadado',
+      angry: 'Me enfado',
       tired: 'Tengo sueño',
       juice: 'Zumo',
       milk: 'Leche',

@@ -1,7 +1,7 @@
 import type { Strings } from '../en';
 
 export const transfer: Strings['transfer'] = {
-  title: 'Copias y compartir',
+  title: 'Copia de seguridad y uso compartido',
   export: {
     label: 'Exportar configuración',
     never: 'Aún no hay ninguna copia',
@@ -75,7 +75,7 @@ export const transfer: Strings['transfer'] = {
     undo: 'Deshacer',
     undone: 'Importación deshecha',
     successTitle: 'Importación completada',
-    merged: 'Se ha añadido: {{boards}} y {{buttons}}.',
+    merged: 'Se han añadido {{boards}} y {{buttons}}.',
     replaced:
       'Ahora tienes {{boards}} y {{buttons}}. Deshacer recupera lo que tenías antes.',
     failedTitle: 'No se pudo importar el archivo',

@@ -54,7 +54,7 @@ export const boards: Strings['boards'] = {
       title: 'Passer à 2 boutons\u00A0?',
       message:
         'Les cases 3 et 4 seront retirées de ce tableau. Leurs boutons sont conservés.',
-      confirm: 'Continuer',
+      confirm: 'Passer à 2',
     },
   },
 };

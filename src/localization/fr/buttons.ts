@@ -4,8 +4,8 @@ export const buttons: Strings['buttons'] = {
   title: 'Boutons',
   pickerTitle: 'Choisir un bouton',
   newButton: 'Nouveau bouton',
-  search_one: 'Chercher dans {{count}} bouton',
-  search_other: 'Chercher dans {{count}} boutons',
+  search_one: 'Rechercher parmi {{count}} bouton',
+  search_other: 'Rechercher parmi {{count}} boutons',
   hasRecording: 'Avec une voix enregistrée',
   empty: {
     title: 'Pas encore de bouton',
@@ -24,7 +24,7 @@ export const buttons: Strings['buttons'] = {
     speakTest: 'Écouter',
     needsContent: 'Ajoutez un texte ou une image pour enregistrer.',
     needsStop: 'Arrêtez d’abord l’enregistrement.',
-    says: 'Dit',
+    says: 'Texte prononcé',
     saysPlaceholder: 'Comme le texte',
     saysHint:
       'Facultatif. Une phrase entière, ou un prénom écrit comme il se prononce.',
@@ -40,7 +40,7 @@ export const buttons: Strings['buttons'] = {
   silent: {
     title: 'Ce bouton sera muet',
     message:
-      'Il a une image, mais rien à dire. Ajoutez un texte, remplissez «\u00A0Dit\u00A0» ou enregistrez votre voix pour qu’on l’entende.',
+      'Il a une image, mais rien à dire. Ajoutez un texte, remplissez «\u00A0Texte prononcé\u00A0» ou enregistrez votre voix pour qu’on l’entende.',
     confirm: 'Enregistrer quand même',
   },
   deletion: {

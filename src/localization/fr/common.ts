@@ -11,6 +11,8 @@ export const common: Strings['common'] = {
   clearSearch: 'Effacer la recherche',
   search: 'Rechercher',
   noMatches: 'Rien ne porte ce nom.',
+  openSettingsFailed:
+    'Impossible d’ouvrir les réglages. Ouvrez-les depuis l’écran d’accueil.',
   picture: 'Image',
   saveFailed:
     'Impossible d’enregistrer. Libérez de l’espace sur l’appareil, puis réessayez.',
@@ -30,7 +32,7 @@ export const common: Strings['common'] = {
     title: 'Abandonner les modifications\u00A0?',
     message: 'Vos modifications n’ont pas été enregistrées.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Continuer à modifier',
   },
   recovery: {
     title: 'Un problème est survenu',

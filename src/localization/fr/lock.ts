@@ -38,7 +38,7 @@ export const lock: Strings['lock'] = {
   noScreenLock: {
     title: 'Protégez d’abord l’appareil',
     message:
-      'Sayso utilise le verrouillage de l’appareil pour vérifier que c’est bien vous. Choisissez un code dans les réglages de l’appareil, puis revenez toucher Code oublié\u00A0? Vos tableaux sont intacts.',
+      'Sayso utilise le verrouillage de l’appareil pour vérifier que c’est bien vous. Choisissez un code dans les réglages de l’appareil, puis revenez toucher «\u00A0Code oublié\u00A0?\u00A0». Vos tableaux sont intacts.',
   },
   importRefused: 'Déverrouillez Sayso, puis rouvrez le fichier.',
 };

@@ -3,10 +3,11 @@ import type { Strings } from '../en';
 export const media: Strings['media'] = {
   sources: {
     symbols: 'Symboles',
-    camera: 'Caméra',
+    camera: 'Appareil photo',
     photos: 'Photos',
     clipboard: 'Coller',
   },
+  addingPicture: 'Ajout de l’image…',
   removePicture: 'Retirer l’image',
   imageFailures: {
     emptyClipboard: 'Le presse-papiers ne contient pas d’image',

@@ -6,7 +6,7 @@ export const symbols: Strings['symbols'] = {
   loadFailed:
     'Impossible de charger les symboles. Les mots et les photos fonctionnent toujours. Relancez Sayso pour réessayer.',
   picker: {
-    search: 'Chercher un mot',
+    search: 'Rechercher un symbole',
     loading: 'Chargement des symboles',
     category: 'Catégorie',
     skinTone: 'Couleur de peau',
@@ -74,10 +74,10 @@ export const symbols: Strings['symbols'] = {
       finished: 'Fini',
       shoes: 'Chaussures',
       park: 'Parc',
-      happy: 'Content',
+      happy: 'Ça va bien',
       sad: 'Triste',
       angry: 'En colère',
-      tired: 'Fatigué',
+      tired: 'J’ai sommeil',
       juice: 'Jus',
       milk: 'Lait',
       water: 'Eau',

@@ -44,7 +44,7 @@ export const transfer: Strings['transfer'] = {
     groupSize_one: 'Devient {{count}} tableau',
     groupSize_other: 'Devient {{count}} tableaux',
     nothingChosen: 'Cochez au moins un tableau à importer.',
-    omissionsTitle: 'Ne pourront pas être repris\u00A0:',
+    omissionsTitle: 'Éléments non importés\u00A0:',
     omissions: {
       onlinePictures_one: '{{count}} image qui n’existe qu’en ligne',
       onlinePictures_other: '{{count}} images qui n’existent qu’en ligne',

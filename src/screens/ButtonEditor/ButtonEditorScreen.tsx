@@ -10,6 +10,7 @@ import { TextField } from '../../components/TextField';
 import { MAX_TEXT_LENGTH } from '../../domain/button';
 import { hasVisibleContent, isSilent } from '../../domain/buttonDraft';
 import { getButtonSound } from '../../domain/sound';
+import { useImageChoice } from '../../hooks/useImageChoice';
 import { usePreviewPlayback } from '../../hooks/usePreviewPlayback';
 import { formatNameList } from '../../localization/formatting';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -22,6 +23,8 @@ import { RecordingCard } from './RecordingCard';
 import { useButtonActions } from './useButtonActions';
 import { useButtonDraft } from './useButtonDraft';
 import { useRecorder } from './useRecorder';
+
+const MAX_NOTICE_NAME_COUNT = 12;
 
 export function ButtonEditorScreen({
   navigation,
@@ -36,11 +39,17 @@ export function ButtonEditorScreen({
   const isRecording = recorder.status !== 'idle';
   const { boardsUsingButton, isSaving, saveDraft, deleteButton } =
     useButtonActions(route.params, draft, hasChanges || isRecording);
+  const imageChoice = useImageChoice(draft.text, image =>
+    changeDraft({ image }),
+  );
   const playSound = usePreviewPlayback();
 
   function getSaveBlocker(): string | null {
     if (isRecording) {
       return t('buttons.editor.needsStop');
+    }
+    if (imageChoice.busySource !== null) {
+      return t('media.addingPicture');
     }
     return hasVisibleContent(draft) ? null : t('buttons.editor.needsContent');
   }
@@ -71,10 +80,7 @@ export function ButtonEditorScreen({
       {hasStaleRecording && (
         <Notice tone="warning" message={t('buttons.editor.staleRecording')} />
       )}
-      <PictureCard
-        text={draft.text}
-        onChange={image => changeDraft({ image })}
-      />
+      <PictureCard {...imageChoice} />
     </>
   );
 
@@ -95,7 +101,7 @@ export function ButtonEditorScreen({
         <Notice
           message={t('buttons.editor.usedOn', {
             count: boardsUsingButton.length,
-            names: formatNameList(t, boardsUsingButton),
+            names: formatNameList(t, boardsUsingButton, MAX_NOTICE_NAME_COUNT),
           })}
         />
       )}

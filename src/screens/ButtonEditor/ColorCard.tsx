@@ -28,6 +28,7 @@ export function ColorCard({ color, onChange }: ColorCardProps) {
   const { t } = useTranslation();
   /** The hex field's text while it differs from `color`. */
   const [typedText, setTypedText] = useState<string | null>(null);
+  const [colorBeforeTyping, setColorBeforeTyping] = useState(color);
   const [isInvalid, setIsInvalid] = useState(false);
   const gridWidth = useColumnWidth() - 2 * CARD_PADDING + SWATCH_GAP;
   const columnCount = gridWidth / 6 >= sizes.target + SWATCH_GAP ? 6 : 4;
@@ -40,9 +41,12 @@ export function ColorCard({ color, onChange }: ColorCardProps) {
   }
 
   function changeHexText(text: string) {
+    // "#123" is a valid step on the way to "#12345", which must not keep that colour.
+    const fallbackColor = typedText === null ? color : colorBeforeTyping;
+    setColorBeforeTyping(fallbackColor);
     setTypedText(text);
     setIsInvalid(false);
-    onChange(parseHexColor(text) ?? color);
+    onChange(parseHexColor(text) ?? fallbackColor);
   }
 
   function finishHexEntry() {

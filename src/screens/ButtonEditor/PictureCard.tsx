@@ -2,21 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { IMAGE_SOURCE_ICONS } from '../../components/imageSourceIcons';
-import type { ImageFile } from '../../domain/buttonDraft';
-import { useImageChoice } from '../../hooks/useImageChoice';
+import type { useImageChoice } from '../../hooks/useImageChoice';
 import { spacing } from '../../styles/tokens';
 import { SourceTile } from './SourceTile';
 
 const SOURCES = ['symbols', 'camera', 'photos', 'clipboard'] as const;
 
-interface PictureCardProps {
-  text: string;
-  onChange(image: ImageFile): void;
-}
+type PictureCardProps = ReturnType<typeof useImageChoice>;
 
-export function PictureCard({ text, onChange }: PictureCardProps) {
+export function PictureCard({ chooseImage, busySource }: PictureCardProps) {
   const { t } = useTranslation();
-  const { chooseImage, busySource } = useImageChoice(text, onChange);
   return (
     <Card style={styles.card}>
       {SOURCES.map(source => (

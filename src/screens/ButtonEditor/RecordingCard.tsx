@@ -46,6 +46,7 @@ export function RecordingCard({
 
   const recordButton = isLive ? (
     <ActionButton
+      key="stop"
       variant="danger"
       icon="stop"
       label={t('media.recording.stop')}
@@ -53,6 +54,7 @@ export function RecordingCard({
     />
   ) : (
     <ActionButton
+      key="record"
       variant="tonal"
       label={t(`media.recording.${recording ? 'recordAgain' : 'record'}`)}
       isBusy={status === 'starting'}

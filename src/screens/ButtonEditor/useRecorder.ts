@@ -42,6 +42,7 @@ export function useRecorder(onRecorded: (recording: RecordingFile) => void) {
     return () => {
       subscription.remove();
       stopController.current?.abort();
+      stopController.current = null;
     };
   }, []);
 
@@ -51,9 +52,18 @@ export function useRecorder(onRecorded: (recording: RecordingFile) => void) {
     setStatus('starting');
     const result = await recordClip(services, {
       stopSignal: stopController.current.signal,
-      onStart: () => setStatus('recording'),
+      onStart() {
+        setStatus('recording');
+        if (AppState.currentState === 'background') {
+          stopRecording();
+        }
+      },
       onProgress: setProgress,
     });
+    const hasLeftScreen = stopController.current === null;
+    if (hasLeftScreen) {
+      return;
+    }
     setStatus('idle');
     if (result.status === 'recorded') {
       onRecorded(result.recording);

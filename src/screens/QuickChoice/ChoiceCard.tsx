@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -23,6 +23,8 @@ interface ChoiceCardProps {
   onChangeText(text: string): void;
   onChangePicture(picture: Picture | null): void;
   onSubmit(): void;
+  /** Called with 1 when a picture starts loading and with -1 when it has ended. */
+  onLoadingChange(change: 1 | -1): void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +38,7 @@ export function ChoiceCard({
   onChangeText,
   onChangePicture,
   onSubmit,
+  onLoadingChange,
   style,
 }: ChoiceCardProps) {
   const { t } = useTranslation();
@@ -43,6 +46,13 @@ export function ChoiceCard({
     plan.text,
     image => onChangePicture({ kind: 'file', image }),
   );
+  useEffect(() => {
+    if (!isBusy) {
+      return undefined;
+    }
+    onLoadingChange(1);
+    return () => onLoadingChange(-1);
+  }, [isBusy, onLoadingChange]);
   const label = t('symbols.quickChoice.choice', { position });
 
   return (

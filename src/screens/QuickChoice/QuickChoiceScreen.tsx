@@ -1,4 +1,4 @@
-import { type ComponentRef, useRef, useState } from 'react';
+import { type ComponentRef, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -38,11 +38,17 @@ export function QuickChoiceScreen({
   const { catalog, hasFailed, language } = useSymbolCatalog();
   const [entries, setEntries] = useState(ENTRY_PAIR);
   const [isSaving, setIsSaving] = useState(false);
+  const [loadingCount, addToLoadingCount] = useReducer(
+    (count: number, change: number) => count + change,
+    0,
+  );
   const inputs = useRef<(ComponentRef<typeof TextInput> | null)[]>([]);
   const allowLeaving = useDiscardGuard(
     entries.some(entry => hasText(entry) || entry.picture?.kind === 'file'),
   );
   const problem = findEntryProblem(entries);
+  const problemHint = problem && t(`symbols.quickChoice.${problem}`);
+  const playBlocker = loadingCount > 0 ? t('media.addingPicture') : problemHint;
 
   function updateEntry(
     entryIndex: number,
@@ -72,7 +78,7 @@ export function QuickChoiceScreen({
   function submitEntry(entryIndex: number): void {
     if (entryIndex < entries.length - 1) {
       inputs.current[entryIndex + 1]?.focus();
-    } else if (problem) {
+    } else if (playBlocker) {
       inputs.current[entries.findIndex(entry => !hasText(entry))]?.focus();
     } else if (!isSaving) {
       void playBoard();
@@ -83,7 +89,7 @@ export function QuickChoiceScreen({
     <Screen
       title={t('symbols.quickChoice.title')}
       onBack={navigation.goBack}
-      actionHint={problem && t(`symbols.quickChoice.${problem}`)}
+      actionHint={playBlocker}
       secondaryAction={
         entries.length === ENTRY_PAIR.length && (
           <ActionButton
@@ -98,7 +104,7 @@ export function QuickChoiceScreen({
         <ActionButton
           icon="play"
           label={t('symbols.quickChoice.play')}
-          isDisabled={problem !== null}
+          isDisabled={playBlocker !== null}
           isBusy={isSaving}
           onPress={playBoard}
         />
@@ -122,6 +128,7 @@ export function QuickChoiceScreen({
                 updateEntry(entryIndex, entry => changeEntryText(entry, text))
               }
               onSubmit={() => submitEntry(entryIndex)}
+              onLoadingChange={addToLoadingCount}
               hasInitialFocus={entryIndex % ENTRY_PAIR.length === 0}
               isLast={entryIndex === entries.length - 1}
               inputRef={input => {
