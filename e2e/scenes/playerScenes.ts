@@ -52,6 +52,21 @@ export const PLAYER_SCENES: Record<string, Scene> = {
       await context.press('1', '2');
     },
   },
+  recovery: {
+    data: async page => ({
+      ...(await createPictureSetup(page)),
+      settings: { locked: true },
+    }),
+    async act({ page }) {
+      await page.addInitScript(() => {
+        URL.createObjectURL = () => {
+          throw new Error('Injected render error');
+        };
+      });
+      await page.reload();
+      await page.getByRole('heading').waitFor();
+    },
+  },
   'unlock-wait': {
     data: LOCKED_SETUP,
     act: context => enterWrongPasscodes(context, 5),

@@ -36,6 +36,18 @@ export const SETTINGS_SCENES: Record<string, Scene> = {
   },
   'settings-language': createRowScene('settings.language.title'),
   'settings-voice': createRowScene('settings.speech.voice'),
+  'settings-no-voice': {
+    async act({ page, t, press, openTab }) {
+      await page.evaluate(() => {
+        speechSynthesis.getVoices = () => [];
+      });
+      await openTab('settings');
+      await press(t('settings.speech.voice'));
+      await page
+        .getByRole('heading', { name: t('settings.speech.noVoice') })
+        .waitFor();
+    },
+  },
   'settings-touch': createRowScene('access.touch.title'),
   'settings-scanning': createRowScene('access.scanning.title'),
   'settings-display': createRowScene('access.display.title'),
@@ -43,6 +55,15 @@ export const SETTINGS_SCENES: Record<string, Scene> = {
   import: { act: context => importFile(context) },
   'import-open-board': { act: context => importFile(context, OPEN_BOARD_FILE) },
   'import-invalid': { act: context => importFile(context, '{}') },
+  'import-busy': {
+    async act(context) {
+      await context.page.evaluate(() => {
+        window.fetch = () => new Promise(() => {});
+      });
+      await importFile(context, '{}');
+      await context.page.getByRole('progressbar').waitFor();
+    },
+  },
   'import-choose-boards': {
     async act(context) {
       await importFile(context);

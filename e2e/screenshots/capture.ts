@@ -15,6 +15,8 @@ const DEVICES = {
     insets: { left: 47, right: 47, bottom: 21 },
   },
   tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
+  // The preview has no keyboard; this is the area that one leaves on the phone.
+  keyboard: { width: 390, height: 508, insets: { top: 47 } },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 };
 

@@ -58,11 +58,11 @@ export function ImportDialog({
     );
   }
 
+  const currentCounts = countSetup(currentSetup);
   const replaceHints = [
-    t(
-      'transfer.import.replaceHint',
-      formatSetupCounts(t, countSetup(currentSetup)),
-    ),
+    currentCounts.boardCount + currentCounts.buttonCount === 0
+      ? t('transfer.import.replaceEmptyHint')
+      : t('transfer.import.replaceHint', formatSetupCounts(t, currentCounts)),
     prepared.settings ? t('transfer.import.replaceSettings') : '',
   ];
 

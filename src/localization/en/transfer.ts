@@ -69,6 +69,7 @@ export const transfer = {
     mergeHint: 'Add them to what you have.',
     replace: 'Replace all',
     replaceHint: 'Remove your {{boards}} and {{buttons}} first.',
+    replaceEmptyHint: 'You have nothing to remove yet.',
     replaceSettings: 'Speech and access settings are replaced too.',
     confirm: 'Import',
     done: 'Done',

@@ -69,6 +69,7 @@ export const transfer: Strings['transfer'] = {
     mergeHint: 'Añadirlos a lo que ya tienes.',
     replace: 'Reemplazar todo',
     replaceHint: 'Eliminar antes lo que tienes: {{boards}} y {{buttons}}.',
+    replaceEmptyHint: 'Aún no tienes nada que eliminar.',
     replaceSettings: 'También se reemplazan los ajustes de habla y de acceso.',
     confirm: 'Importar',
     done: 'Listo',

@@ -72,6 +72,7 @@ export const transfer: Strings['transfer'] = {
     replace: 'Tout remplacer',
     replaceHint:
       'Supprimer d’abord ce que vous avez\u00A0: {{boards}} et {{buttons}}.',
+    replaceEmptyHint: 'Vous n’avez encore rien à supprimer.',
     replaceSettings: 'Les réglages de parole et d’accès sont aussi remplacés.',
     confirm: 'Importer',
     done: 'Terminé',

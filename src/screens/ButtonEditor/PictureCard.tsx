@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IMAGE_SOURCE_ICONS } from '../../components/imageSourceIcons';
 import type { useImageChoice } from '../../hooks/useImageChoice';
 import { spacing } from '../../styles/tokens';
 import { SourceTile } from './SourceTile';
 
-const SOURCES = ['symbols', 'camera', 'photos', 'clipboard'] as const;
+/** In pairs, so that tiles that do not fit on one row wrap into two even rows. */
+const SOURCE_PAIRS = [
+  ['symbols', 'camera'],
+  ['photos', 'clipboard'],
+] as const;
 
 type PictureCardProps = ReturnType<typeof useImageChoice>;
 
@@ -14,15 +18,19 @@ export function PictureCard({ chooseImage, busySource }: PictureCardProps) {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      {SOURCES.map(source => (
-        <SourceTile
-          key={source}
-          icon={IMAGE_SOURCE_ICONS[source]}
-          label={t(`media.sources.${source}`)}
-          isBusy={busySource === source}
-          isDisabled={busySource !== null}
-          onPress={() => chooseImage(source)}
-        />
+      {SOURCE_PAIRS.map(pair => (
+        <View key={pair[0]} style={styles.pair}>
+          {pair.map(source => (
+            <SourceTile
+              key={source}
+              icon={IMAGE_SOURCE_ICONS[source]}
+              label={t(`media.sources.${source}`)}
+              isBusy={busySource === source}
+              isDisabled={busySource !== null}
+              onPress={() => chooseImage(source)}
+            />
+          ))}
+        </View>
       ))}
     </Card>
   );
@@ -34,5 +42,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.xs,
     padding: spacing.sm,
+  },
+  pair: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
   },
 });

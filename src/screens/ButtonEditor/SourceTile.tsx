@@ -42,7 +42,7 @@ export function SourceTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: 64,
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
