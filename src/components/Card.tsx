@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { cardShadow, colors, radii, spacing } from '../styles/tokens';
+import { cardElevation, colors, radii, spacing } from '../styles/tokens';
 
 export const CARD_PADDING = spacing.md;
 
@@ -13,6 +13,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.card,
-    ...cardShadow,
+    ...cardElevation,
   },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { cardShadow, colors, radii } from '../styles/tokens';
+import { cardElevation, colors, radii } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Control } from './Control';
 
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  raised: { backgroundColor: colors.card, ...cardShadow },
+  raised: { backgroundColor: colors.card, ...cardElevation },
   filled: { backgroundColor: colors.neutralFill },
 });

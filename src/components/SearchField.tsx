@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import {
-  cardShadow,
+  cardElevation,
   colors,
   fonts,
   MAX_FONT_SCALE,
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.control,
   },
-  raised: { backgroundColor: colors.card, ...cardShadow },
+  raised: { backgroundColor: colors.card, ...cardElevation },
   filled: { backgroundColor: colors.neutralFill },
   input: {
     flex: 1,

@@ -86,6 +86,6 @@ export const sizes = {
 
 export const MAX_FONT_SCALE = 2;
 
-export const cardShadow = {
+export const cardElevation = {
   boxShadow: '0px 1px 3px rgba(15, 23, 42, 0.1)',
 } satisfies ViewStyle;

@@ -6,7 +6,7 @@ import { computeThumbnailLayout } from '../../domain/choiceLayout';
 import { useServices } from '../../hooks/useServices';
 import { getButtonName } from '../../localization/formatting';
 import { resolveButton } from '../../services/buttonMedia';
-import { cardShadow, colors, radii, spacing } from '../../styles/tokens';
+import { cardElevation, colors, radii, spacing } from '../../styles/tokens';
 import { ChoiceFace } from '../choice/ChoiceFace';
 import { Icon } from '../Icon';
 import { Control } from '../Control';
@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
-    ...cardShadow,
+    ...cardElevation,
   },
 });

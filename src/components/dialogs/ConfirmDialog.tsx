@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors, type Tone } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
+import { LabeledButton } from '../LabeledButton';
 import { ActionRow } from '../ActionRow';
 import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
@@ -57,13 +57,13 @@ export function ConfirmDialog({
       actions={
         <ActionRow>
           {cancelLabel !== null && (
-            <ActionButton
+            <LabeledButton
               variant={isCancelPreferred ? 'primary' : 'tonal'}
               label={cancelLabel ?? t('common.cancel')}
               onPress={() => onClose(false)}
             />
           )}
-          <ActionButton
+          <LabeledButton
             variant={isCancelPreferred ? 'tonal' : emphasis}
             label={confirmLabel}
             onPress={() => onClose(true)}

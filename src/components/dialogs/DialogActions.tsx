@@ -1,24 +1,24 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../ActionButton';
+import { LabeledButton } from '../LabeledButton';
 import { ActionRow } from '../ActionRow';
 
 interface DialogActionsProps {
   onCancel(): void;
   /** The button after Cancel. */
-  confirm?: ComponentProps<typeof ActionButton>;
+  confirm?: ComponentProps<typeof LabeledButton>;
 }
 
 export function DialogActions({ onCancel, confirm }: DialogActionsProps) {
   const { t } = useTranslation();
   return (
     <ActionRow>
-      <ActionButton
+      <LabeledButton
         variant="tonal"
         label={t('common.cancel')}
         onPress={onCancel}
       />
-      {confirm && <ActionButton {...confirm} />}
+      {confirm && <LabeledButton {...confirm} />}
     </ActionRow>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { PASSCODE_LENGTH } from '../../domain/lockout';
 import { useIsShort } from '../../hooks/useIsShort';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
+import { LabeledButton } from '../LabeledButton';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { Keypad } from './Keypad';
@@ -51,7 +51,7 @@ export function PasscodeDialog({
   const actions = (
     <View style={styles.actions}>
       {extraAction}
-      <ActionButton
+      <LabeledButton
         variant="plain"
         label={t('common.cancel')}
         onPress={onCancel}

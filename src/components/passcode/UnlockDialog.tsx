@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IDLE_TIMEOUT_MS } from '../../domain/lockout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePasscodeCheck } from '../../hooks/usePasscodeCheck';
-import { ActionButton } from '../ActionButton';
+import { LabeledButton } from '../LabeledButton';
 import { PasscodeDialog } from './PasscodeDialog';
 
 export type UnlockOutcome = 'verified' | 'forgotten';
@@ -67,7 +67,7 @@ export function UnlockDialog({ onClose }: UnlockDialogProps) {
       onSubmit={submitPasscode}
       onCancel={() => onClose()}
       extraAction={
-        <ActionButton
+        <LabeledButton
           variant="plain"
           label={t('lock.forgot')}
           onPress={() => onClose('forgotten')}

@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSymbolCatalog } from '../../hooks/useSymbolCatalog';
 import { writeSymbolFile } from '../../services/symbolFile';
 import { colors, spacing } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
+import { LabeledButton } from '../LabeledButton';
 import { Dialog } from '../dialogs/Dialog';
 import { Notice } from '../Notice';
 import { SearchField } from '../SearchField';
@@ -38,7 +38,7 @@ export function SymbolPickerDialog({
 
   // In landscape the button sits beside the search field, to leave height for the grid.
   const cancelButton = (
-    <ActionButton
+    <LabeledButton
       variant="tonal"
       label={t('common.cancel')}
       onPress={() => onClose(null)}

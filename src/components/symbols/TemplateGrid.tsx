@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TEMPLATES } from '../../domain/symbols/templates';
 import { useSymbolScale } from '../../hooks/useSymbolScale';
 import { useTemplateCreation } from '../../hooks/useTemplateCreation';
-import { cardShadow, colors, radii, spacing } from '../../styles/tokens';
+import { cardElevation, colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
 import { Control } from '../Control';
 import { TemplateFace } from './TemplateFace';
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: radii.card,
     backgroundColor: colors.card,
-    ...cardShadow,
+    ...cardElevation,
   },
   faces: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   face: { flexBasis: '40%', flexGrow: 1, paddingVertical: 6 },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoardGroup } from '../../domain/boardSelection';
 import { spacing } from '../../styles/tokens';
-import { ActionButton } from '../ActionButton';
+import { LabeledButton } from '../LabeledButton';
 import { Dialog } from '../dialogs/Dialog';
 import { RadioOption } from '../RadioOption';
 
@@ -38,7 +38,7 @@ export function GroupChoiceDialog({
       title={t('transfer.import.chooseBoards')}
       hasList
       actions={
-        <ActionButton label={t('transfer.import.done')} onPress={onDone} />
+        <LabeledButton label={t('transfer.import.done')} onPress={onDone} />
       }
     >
       <FlashList

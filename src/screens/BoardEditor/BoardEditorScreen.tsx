@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Screen } from '../../components/Screen';
@@ -115,7 +115,7 @@ export function BoardEditorScreen({
       actionHint={saveBlocker}
       secondaryAction={
         !isNew && (
-          <ActionButton
+          <LabeledButton
             variant="secondary"
             label={t('common.save')}
             isDisabled={saveBlocker !== null}
@@ -124,7 +124,7 @@ export function BoardEditorScreen({
         )
       }
       primaryAction={
-        <ActionButton
+        <LabeledButton
           icon={isNew ? 'check' : 'play'}
           label={isNew ? t('common.save') : t('boards.editor.saveAndPlay')}
           isDisabled={saveBlocker !== null}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { useLock } from '../../hooks/useLock';
@@ -42,7 +42,7 @@ export function BoardsScreen() {
         </>
       }
       secondaryAction={
-        <ActionButton
+        <LabeledButton
           variant="secondary"
           icon="lightning-bolt"
           label={t('boards.quickChoice')}
@@ -50,7 +50,7 @@ export function BoardsScreen() {
         />
       }
       primaryAction={
-        <ActionButton
+        <LabeledButton
           icon="plus"
           label={t('boards.newBoard')}
           onPress={() => navigation.navigate('BoardEditor', {})}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { Notice } from '../../components/Notice';
 import { useSettings } from '../../hooks/useSettings';
 import { spacing } from '../../styles/tokens';
@@ -14,7 +14,7 @@ export function DataLossNotice() {
   return (
     <View style={styles.container}>
       <Notice tone="warning" message={t('boards.dataLoss')}>
-        <ActionButton
+        <LabeledButton
           variant="secondary"
           label={t('common.ok')}
           onPress={() => changeSettings({ hasUnreportedDataLoss: false })}

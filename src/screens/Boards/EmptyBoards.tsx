@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { ActionRow } from '../../components/ActionRow';
 import { AppText } from '../../components/AppText';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -34,13 +34,13 @@ export function EmptyBoards() {
             {t('boards.empty.message')}
           </AppText>
           <Actions>
-            <ActionButton
+            <LabeledButton
               icon="plus"
               label={t('boards.empty.create')}
               onPress={() => navigation.navigate('BoardEditor', {})}
               style={styles.action}
             />
-            <ActionButton
+            <LabeledButton
               variant="secondary"
               icon="lightning-bolt"
               label={t('boards.quickChoice')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -124,7 +124,7 @@ export function ButtonEditorScreen({
         )
       }
       secondaryAction={
-        <ActionButton
+        <LabeledButton
           variant="secondary"
           icon="volume-high"
           label={t('buttons.editor.speakTest')}
@@ -133,7 +133,7 @@ export function ButtonEditorScreen({
         />
       }
       primaryAction={
-        <ActionButton
+        <LabeledButton
           icon="check"
           label={t('common.save')}
           isDisabled={saveBlocker !== null}

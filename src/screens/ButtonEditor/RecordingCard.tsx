@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { ActionRow } from '../../components/ActionRow';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -45,7 +45,7 @@ export function RecordingCard({
   }
 
   const recordButton = isLive ? (
-    <ActionButton
+    <LabeledButton
       key="stop"
       variant="danger"
       icon="stop"
@@ -53,7 +53,7 @@ export function RecordingCard({
       onPress={stopRecording}
     />
   ) : (
-    <ActionButton
+    <LabeledButton
       key="record"
       variant="tonal"
       label={t(`media.recording.${recording ? 'recordAgain' : 'record'}`)}
@@ -92,7 +92,7 @@ export function RecordingCard({
       )}
       {canReview && (
         <ActionRow>
-          <ActionButton
+          <LabeledButton
             variant="tonal"
             icon="play"
             label={t('media.recording.play')}

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { ButtonSearchGrid } from '../../components/buttonGrid/ButtonSearchGrid';
 import { Screen } from '../../components/Screen';
 import type { Button } from '../../domain/button';
@@ -25,7 +25,7 @@ export function ButtonPickerScreen({
       title={t('buttons.pickerTitle')}
       onBack={navigation.goBack}
       primaryAction={
-        <ActionButton
+        <LabeledButton
           icon="plus"
           label={t('buttons.newButton')}
           onPress={() =>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { ButtonSearchGrid } from '../../components/buttonGrid/ButtonSearchGrid';
 import { Screen } from '../../components/Screen';
 import type { Button } from '../../domain/button';
@@ -20,7 +20,7 @@ export function ButtonsScreen() {
     <Screen
       title={t('buttons.title')}
       primaryAction={
-        <ActionButton
+        <LabeledButton
           icon="plus"
           label={t('buttons.newButton')}
           onPress={() =>

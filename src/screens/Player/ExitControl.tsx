@@ -9,7 +9,7 @@ import type { Rect } from '../../domain/geometry';
 import { EXIT_HOLD_MS, type ExitState } from '../../domain/player/exitHold';
 import type { SendPlayerEvent } from '../../hooks/player/usePlayerMachine';
 import { playerColors } from '../../styles/playerTokens';
-import { cardShadow, colors, radii, spacing } from '../../styles/tokens';
+import { cardElevation, colors, radii, spacing } from '../../styles/tokens';
 
 const HINT_RING_SIZE = { width: 22, height: 22 };
 const RING_STROKE_WIDTH = 4;
@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
-    ...cardShadow,
+    ...cardElevation,
   },
 });

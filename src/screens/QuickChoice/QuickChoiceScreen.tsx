@@ -1,7 +1,7 @@
 import { type ComponentRef, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -92,7 +92,7 @@ export function QuickChoiceScreen({
       actionHint={playBlocker}
       secondaryAction={
         entries.length === ENTRY_PAIR.length && (
-          <ActionButton
+          <LabeledButton
             variant="secondary"
             icon="plus"
             label={t('symbols.quickChoice.addTwo')}
@@ -101,7 +101,7 @@ export function QuickChoiceScreen({
         )
       }
       primaryAction={
-        <ActionButton
+        <LabeledButton
           icon="play"
           label={t('symbols.quickChoice.play')}
           isDisabled={playBlocker !== null}

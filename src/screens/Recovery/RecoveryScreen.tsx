@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLock } from '../../hooks/useLock';
@@ -20,14 +20,14 @@ export function RecoveryScreen({ onRetry }: { onRetry(): void }) {
         title={t('common.recovery.title')}
         message={t('common.recovery.message')}
       >
-        <ActionButton
+        <LabeledButton
           icon="refresh"
           label={t('common.recovery.retry')}
           onPress={onRetry}
           style={styles.retry}
         />
         {isLocked && (
-          <ActionButton
+          <LabeledButton
             variant="secondary"
             icon="lock-open-variant-outline"
             label={t('lock.unlock')}

@@ -4,7 +4,7 @@ import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SettingsSection } from '../../components/settings/SettingsSection';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
-import { LanguageRow } from './LanguageRow';
+import { LanguageSetting } from './LanguageSetting';
 
 export function AccessSection() {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function AccessSection() {
         value={t(`access.display.schemes.${colorScheme}`)}
         onPress={() => navigation.navigate('DisplaySettings')}
       />
-      <LanguageRow />
+      <LanguageSetting />
     </SettingsSection>
   );
 }

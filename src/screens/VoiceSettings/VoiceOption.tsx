@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
+import { LabeledButton } from '../../components/LabeledButton';
 import { RadioOption } from '../../components/RadioOption';
 import { spacing } from '../../styles/tokens';
 
@@ -19,7 +19,7 @@ export function VoiceOption({ name, onTest, ...option }: VoiceOptionProps) {
       <View style={styles.option}>
         <RadioOption label={name} {...option} />
       </View>
-      <ActionButton
+      <LabeledButton
         variant="tonal"
         icon="volume-high"
         label={t('settings.speech.test')}

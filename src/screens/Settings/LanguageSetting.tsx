@@ -11,7 +11,7 @@ import { getLanguageName } from '../../localization/languageNames';
 
 type LanguageChoice = Choice<Settings['language']>;
 
-export function LanguageRow() {
+export function LanguageSetting() {
   const { t } = useTranslation();
   const dialogs = useDialogs();
   const { settings, changeSettings } = useSettings();

@@ -5,7 +5,7 @@ import {
   useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
-import { cardShadow, colors, radii, sizes, spacing } from '../styles/tokens';
+import { cardElevation, colors, radii, sizes, spacing } from '../styles/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Control } from './Control';
@@ -23,7 +23,7 @@ const VARIANTS = {
   plain: { foreground: colors.primaryText, background: colors.transparent },
 };
 
-interface ActionButtonProps {
+interface LabeledButtonProps {
   label: string;
   /** Replaces `label` for screen readers where several buttons show the same one. */
   spokenLabel?: string;
@@ -35,7 +35,7 @@ interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ActionButton({
+export function LabeledButton({
   label,
   spokenLabel = label,
   onPress,
@@ -44,7 +44,7 @@ export function ActionButton({
   isDisabled = false,
   isBusy = false,
   style,
-}: ActionButtonProps) {
+}: LabeledButtonProps) {
   const { foreground, background } = VARIANTS[variant];
   const isCompact = useWindowDimensions().width < MIN_ICON_WINDOW_WIDTH;
   return (
@@ -57,7 +57,7 @@ export function ActionButton({
         styles.button,
         isCompact && styles.compactButton,
         { backgroundColor: background },
-        variant === 'secondary' && cardShadow,
+        variant === 'secondary' && cardElevation,
         style,
       ]}
     >
