@@ -134,6 +134,18 @@ describe('export', () => {
     expect(screen.getByText('Last export: March 4, 2030')).toBeOnTheScreen();
   });
 
+  test('names the file after the local date', async () => {
+    const { services } = await renderApp(DRINKS_SETUP);
+    jest.setSystemTime(new Date(2030, 2, 4, 23, 30));
+
+    await openTab('Settings');
+    await pressButtons('Export setup');
+
+    expect(services.documents.sharedFiles).toMatchObject([
+      { fileName: 'Sayso setup 2030-03-04.json' },
+    ]);
+  });
+
   test('does not count a cancelled share as a backup', async () => {
     const { services } = await renderApp(DRINKS_SETUP);
     services.documents.shouldCancelSharing = true;

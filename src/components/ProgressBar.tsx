@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../domain/clamp';
 import { colors, radii } from '../styles/tokens';
 
 interface ProgressBarProps {
@@ -13,7 +14,7 @@ export function ProgressBar({
   fraction,
   color = colors.primary,
 }: ProgressBarProps) {
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -1,4 +1,4 @@
-import { collapseWhitespace, truncateText } from './text';
+import { collapseWhitespace, isWithinLength, truncateText } from './text';
 
 export const MAX_BOARD_NAME_LENGTH = 40;
 
@@ -44,7 +44,7 @@ export function hasFilledSlot(board: Pick<Board, 'slotButtonIds'>): boolean {
 export function deriveBoardName(buttonTexts: readonly string[]): string {
   const name = buttonTexts.map(collapseWhitespace).filter(Boolean).join(' / ');
   const shortenedName = truncateText(name, MAX_BOARD_NAME_LENGTH - 1);
-  return truncateText(name, MAX_BOARD_NAME_LENGTH) === name
+  return isWithinLength(name, MAX_BOARD_NAME_LENGTH)
     ? name
     : `${shortenedName.replace(/[ /]+$/, '')}…`;
 }

@@ -1,26 +1,22 @@
+import { formatISO } from 'date-fns/formatISO';
 import { useTranslation } from 'react-i18next';
 import type { Board } from '../domain/board';
 import { listLinkedBoards } from '../domain/linkedBoards';
 import { formatNameList } from '../localization/formatting';
 import { useAppDispatch, useAppStore } from '../store/hooks';
+import { settingsChanged } from '../store/settingsSlice';
 import { writeExportFile } from '../store/transfer/exportThunks';
 import type { ExportRequest } from '../store/transfer/types';
 import { useDialogs } from './useDialogs';
+import { useSave } from './useSave';
 import { useServices } from './useServices';
-import { useSettings } from './useSettings';
 import { useTask } from './useTask';
 import { useToast } from './useToast';
-
-/** Returns the local date as YYYY-MM-DD, so that file names sort by date. */
-function formatFileDate(date: Date): string {
-  const localTimeMs = date.getTime() - date.getTimezoneOffset() * 60_000;
-  return new Date(localTimeMs).toISOString().slice(0, 10);
-}
 
 export function useExport() {
   const { t } = useTranslation();
   const { documents } = useServices();
-  const { changeSettings } = useSettings();
+  const save = useSave();
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
@@ -53,11 +49,13 @@ export function useExport() {
 
   async function exportSetup(format: ExportRequest['format']): Promise<void> {
     const now = new Date();
-    const name = t('transfer.export.fileName', { date: formatFileDate(now) });
+    const date = formatISO(now, { representation: 'date' });
+    const name = t('transfer.export.fileName', { date });
     const isShared = await shareFile({ format, boardId: null, name });
     // Only the bundle is a whole backup, settings included.
     if (isShared && format === 'bundle') {
-      changeSettings({ lastExportAt: now.toISOString() });
+      const lastExportAt = now.toISOString();
+      await save(() => dispatch(settingsChanged({ lastExportAt })));
     }
   }
 

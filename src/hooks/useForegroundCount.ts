@@ -1,16 +1,13 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
+import { useAppStateChange } from './useAppStateChange';
 
 /** Counts returns to the foreground, after which the device's languages and voices may differ. */
 export function useForegroundCount(): number {
   const [foregroundCount, setForegroundCount] = useState(0);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        setForegroundCount(count => count + 1);
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  useAppStateChange(appState => {
+    if (appState === 'active') {
+      setForegroundCount(count => count + 1);
+    }
+  });
   return foregroundCount;
 }

@@ -1,31 +1,32 @@
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 import { listSpeechLanguageTags } from '../domain/language';
 import { useAppSelector } from '../store/hooks';
-import { selectSettings } from '../store/selectors';
 import { useForegroundCount } from './useForegroundCount';
 import { useServices } from './useServices';
 
 /** Configures the speech engine at launch and after each change, ahead of any press. */
 export function useSpeechSync(): void {
   const { playback, system } = useServices();
-  const { voiceId, voiceLanguage, language, rate, pitch } =
-    useAppSelector(selectSettings);
+  // Only these fields, because the root navigator renders again when they change.
+  const speechSettings = useAppSelector(
+    ({ settings: { voiceId, voiceLanguage, language, rate, pitch } }) => ({
+      voiceId,
+      voiceLanguage,
+      language,
+      rate,
+      pitch,
+    }),
+    shallowEqual,
+  );
   const foregroundCount = useForegroundCount();
 
   useEffect(() => {
+    const { voiceId, rate, pitch } = speechSettings;
     const languageTags = listSpeechLanguageTags(
-      { language, voiceLanguage },
+      speechSettings,
       system.getLanguageTags(),
     );
     playback.setSpeechPreferences({ voiceId, languageTags, rate, pitch });
-  }, [
-    playback,
-    system,
-    voiceId,
-    voiceLanguage,
-    language,
-    rate,
-    pitch,
-    foregroundCount,
-  ]);
+  }, [playback, system, speechSettings, foregroundCount]);
 }

@@ -1,6 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../domain/clamp';
 import type { NumberRange } from '../../domain/settings';
 import { colors, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../AppText';
@@ -32,7 +33,7 @@ export function SliderRow({
   function commitValue(requestedValue: number) {
     // The native sliders report single-precision values such as 0.699999988.
     const roundedValue = Math.round(requestedValue * 100) / 100;
-    const nextValue = Math.min(Math.max(roundedValue, range.min), range.max);
+    const nextValue = clamp(roundedValue, range.min, range.max);
     setDraggedValue(null);
     if (nextValue !== value) {
       onChange(nextValue);

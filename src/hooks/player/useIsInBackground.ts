@@ -1,13 +1,8 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
+import { useAppStateChange } from '../useAppStateChange';
 
 export function useIsInBackground(): boolean {
   const [isInBackground, setIsInBackground] = useState(false);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState =>
-      setIsInBackground(appState === 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useAppStateChange(appState => setIsInBackground(appState === 'background'));
   return isInBackground;
 }

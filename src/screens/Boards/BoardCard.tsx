@@ -7,6 +7,7 @@ import { ThumbnailRow } from '../../components/choice/ThumbnailRow';
 import { IconButton } from '../../components/IconButton';
 import { Control } from '../../components/Control';
 import type { Board } from '../../domain/board';
+import { clamp } from '../../domain/clamp';
 import { useSlotContents } from '../../hooks/useSlotContents';
 import { getButtonName } from '../../localization/formatting';
 import { useAppSelector } from '../../store/hooks';
@@ -77,9 +78,10 @@ export function BoardCard({
         <ThumbnailRow
           contents={contents}
           width={width - 2 * CARD_PADDING}
-          height={Math.min(
+          height={clamp(
+            width * THUMBNAIL_HEIGHT_RATIO,
+            MIN_THUMBNAIL_HEIGHT,
             MAX_THUMBNAIL_HEIGHT,
-            Math.max(MIN_THUMBNAIL_HEIGHT, width * THUMBNAIL_HEIGHT_RATIO),
           )}
         />
       </Control>

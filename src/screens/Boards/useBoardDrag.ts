@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { Board } from '../../domain/board';
+import { clamp } from '../../domain/clamp';
 import { getAutoScrollStep, isOverDropTarget } from '../../domain/dragReorder';
 import type { Point, Rect } from '../../domain/geometry';
 import { insertBoardAt } from '../../domain/setup';
@@ -35,8 +36,9 @@ function findTargetIndex(list: FlashListRef<Board>, drag: Drag): number {
     x: origin.x + origin.width / 2 + delta.x,
     y:
       getContentOffset(list) +
-      Math.min(
-        Math.max(viewportY, origin.height / 2),
+      clamp(
+        viewportY,
+        origin.height / 2,
         list.getWindowSize().height - origin.height / 2,
       ),
   };

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import type { RecordingFile } from '../../domain/buttonDraft';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -27,24 +28,19 @@ export function useRecorder(onRecorded: (recording: RecordingFile) => void) {
   const stopRecording = () => stopController.current?.abort();
 
   // Android reports the permission prompt as the background, so that is ignored until the microphone is live.
-  const stopIfLive = useEffectEvent(() => {
-    if (status === 'recording') {
+  useAppStateChange(appState => {
+    if (appState === 'background' && status === 'recording') {
       stopRecording();
     }
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'background') {
-        stopIfLive();
-      }
-    });
-    return () => {
-      subscription.remove();
+  useEffect(
+    () => () => {
       stopController.current?.abort();
       stopController.current = null;
-    };
-  }, []);
+    },
+    [],
+  );
 
   async function startRecording() {
     stopController.current = new AbortController();

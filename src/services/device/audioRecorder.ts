@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { type AudioSet, Sound } from 'react-native-nitro-sound';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { clamp } from '../../domain/clamp';
 import type { AudioRecorder } from '../audioRecorder';
 import { createParentDirectory } from './fileSystem';
 
@@ -15,7 +16,7 @@ const AUDIO_SETTINGS: AudioSet = {
 const SILENCE_DECIBELS = -60;
 
 function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {
-  return Math.min(Math.max(1 - decibels / SILENCE_DECIBELS, 0), 1);
+  return clamp(1 - decibels / SILENCE_DECIBELS, 0, 1);
 }
 
 export const audioRecorder: AudioRecorder = {

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import Tts, { type TtsEvent } from 'react-native-tts';
+import { clamp } from '../../domain/clamp';
 import type { SoundEndListener } from '../soundOutput';
 import type { Speech } from '../speech';
 import { getErrorCode } from './errorCode';
@@ -67,7 +68,7 @@ export function createSpeech(): Speech {
         Tts.setIgnoreSilentSwitch('ignore'),
         Tts.setDefaultVoice(voice.id),
         Tts.setDefaultRate(convertRate(rate)),
-        Tts.setDefaultPitch(Math.min(Math.max(pitch, MIN_PITCH), MAX_PITCH)),
+        Tts.setDefaultPitch(clamp(pitch, MIN_PITCH, MAX_PITCH)),
       ]);
     },
     async speak(text, onEnd) {
