@@ -29,8 +29,12 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
-  overscroll-behavior: none;
   background: #eff6ff;
+}
+
+/* A phone has no browser gestures. Chromium would take a slide across the board for a swipe to the previous page. */
+html {
+  touch-action: none;
 }
 
 #root {

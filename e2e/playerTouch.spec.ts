@@ -105,3 +105,12 @@ testGesture(
   ['Milk'],
   { activationMode: 'hold' },
 );
+
+// Chromium takes about one fast slide in six for its swipe to the previous page.
+const SLIDE_COUNT = 40;
+const SLIDE: Step[] = [['down', 'Juice'], ['move', 'Milk'], ['up'], 1000];
+testGesture(
+  'fast slides to the right never leave the board',
+  Array.from({ length: SLIDE_COUNT }, () => SLIDE).flat(),
+  Array.from({ length: SLIDE_COUNT }, () => 'Juice'),
+);
