@@ -49,6 +49,11 @@ export function deriveBoardName(buttonTexts: readonly string[]): string {
     : `${shortenedName.replace(/[ /]+$/, '')}…`;
 }
 
+/** Returns the smallest layout that holds `slotCount` slots, up to four. */
+export function getSmallestLayout(slotCount: number): BoardLayout {
+  return slotCount > 2 ? 4 : 2;
+}
+
 export function resizeSlots(
   slotButtonIds: Board['slotButtonIds'],
   layout: BoardLayout,

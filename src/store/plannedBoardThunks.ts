@@ -1,5 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { type BoardDraft, deriveBoardName, resizeSlots } from '../domain/board';
+import {
+  type BoardDraft,
+  deriveBoardName,
+  getSmallestLayout,
+  resizeSlots,
+} from '../domain/board';
 import type { Button } from '../domain/button';
 import { createButtonDraft, type ImageFile } from '../domain/buttonDraft';
 import type { Language } from '../domain/settings';
@@ -67,7 +72,7 @@ function savePlannedBoard(
     const buttons = await Promise.all(
       plans.map(plan => buildPlannedButton(services, plan)),
     );
-    const layout = buttons.length > 2 ? 4 : 2;
+    const layout = getSmallestLayout(buttons.length);
     const board = buildBoard(services, {
       ...fields,
       layout,

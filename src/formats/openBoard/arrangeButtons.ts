@@ -1,10 +1,10 @@
+import { getSmallestLayout } from '../../domain/board';
 import type { SourceBoard, SourceButton } from './sourceBoard';
 
 /** The slots of one Sayso board: two or four. */
 export type Page = (SourceButton | null)[];
 
 const PAGE_SIZE = 4;
-const SMALL_PAGE_SIZE = 2;
 
 /** Returns the grid's rows. The nth mention of a duplicated id takes the nth button that has it. */
 function resolveGrid({ fields, buttons }: SourceBoard): Page[] {
@@ -28,10 +28,7 @@ function padCells(cells: Page, length: number): Page {
 }
 
 function createPage(cells: Page): Page {
-  return padCells(
-    cells,
-    cells.length > SMALL_PAGE_SIZE ? PAGE_SIZE : SMALL_PAGE_SIZE,
-  );
+  return padCells(cells, getSmallestLayout(cells.length));
 }
 
 function splitIntoPages(buttons: SourceButton[]): Page[] {
