@@ -5,6 +5,7 @@ import type { FakeServices } from './createFakeServices';
 
 export const JUICE_ID = '1F9C3';
 export const MILK_ID = '1F95B';
+export const WOMAN_ID = '1F469';
 
 export async function getSymbolSvg(
   symbolId: string,

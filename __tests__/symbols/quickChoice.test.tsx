@@ -14,6 +14,7 @@ import {
   JUICE_ID,
   MILK_ID,
   readButtonSvg,
+  WOMAN_ID,
 } from '../../test-utils/symbolFiles';
 import {
   pressButtons,
@@ -72,6 +73,18 @@ test('each word is saved with its symbol', async () => {
       readButtonSvg(services, button),
     ),
   ).toEqual([await getSymbolSvg(JUICE_ID), await getSymbolSvg(MILK_ID)]);
+});
+
+test('a person is saved in the stored skin tone', async () => {
+  const services = await typeChoices(['Mum', 'Milk'], {
+    settings: { skinTone: 'dark' },
+  });
+
+  await pressButtons('Play');
+
+  expect(readButtonSvg(services, readStoredData(services).buttons[0])).toBe(
+    await getSymbolSvg(WOMAN_ID, 'dark'),
+  );
 });
 
 test('three words make a four-slot board, named from them', async () => {

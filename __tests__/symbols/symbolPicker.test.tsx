@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { Settings } from '../../src/domain/settings';
 import type { FakeServices } from '../../test-utils/createFakeServices';
 import {
   advanceTime,
@@ -9,6 +10,7 @@ import {
   getSymbolSvg,
   MILK_ID,
   readButtonSvg,
+  WOMAN_ID,
 } from '../../test-utils/symbolFiles';
 import {
   openTab,
@@ -17,8 +19,8 @@ import {
   typeText,
 } from '../../test-utils/userActions';
 
-async function startButton(text: string) {
-  const { services } = await renderApp();
+async function startButton(text: string, settings?: Partial<Settings>) {
+  const { services } = await renderApp({ settings });
   await openTab('Buttons');
   await pressButtons('New button');
   await typeText('Text', text);
@@ -38,6 +40,16 @@ describe('suggestions in the Button editor', () => {
     await pressButtons('Symbol: glass of milk');
 
     expect(await saveAndReadSvg(services)).toBe(await getSymbolSvg(MILK_ID));
+  });
+
+  test('a suggestion has the stored skin tone', async () => {
+    const services = await startButton('Mum', { skinTone: 'dark' });
+
+    await pressButtons('Symbol: woman');
+
+    expect(await saveAndReadSvg(services)).toBe(
+      await getSymbolSvg(WOMAN_ID, 'dark'),
+    );
   });
 
   test('nothing is preselected', async () => {
@@ -79,8 +91,17 @@ describe('the symbol picker', () => {
     await pressButtons('woman');
 
     expect(await saveAndReadSvg(services)).toBe(
-      await getSymbolSvg('1F469', 'dark'),
+      await getSymbolSvg(WOMAN_ID, 'dark'),
     );
+  });
+
+  test('stores the chosen skin tone', async () => {
+    const services = await startButton('Mum');
+    await pressButtons('Symbols');
+
+    await selectRadio('Dark skin');
+
+    expect(readStoredData(services).settings.skinTone).toBe('dark');
   });
 
   test('says what to do when nothing matches', async () => {

@@ -14,6 +14,7 @@ import {
   type Settings,
   SPEECH_FACTOR_RANGE,
 } from './settings';
+import { SKIN_TONES } from './symbols/skinTone';
 import { isWithinLength } from './text';
 
 function createTextSchema(maxCodePoints: number) {
@@ -84,6 +85,7 @@ export const settingsSchema = z.extend(portableSettingsSchema, {
   failedTries: z.int().check(z.gte(0)),
   lockoutUntil: z.nullable(z.iso.datetime()),
   language: z.enum([...LANGUAGES, 'system']),
+  skinTone: z.enum(SKIN_TONES),
   lastExportAt: z.nullable(z.iso.datetime()),
   hasUnreportedDataLoss: z.boolean(),
 }) satisfies z.ZodMiniType<Settings>;

@@ -1,3 +1,5 @@
+import type { SkinTone } from './symbols/skinTone';
+
 export const LANGUAGES = ['en', 'fr', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -54,6 +56,8 @@ export interface PortableSettings extends SpeechSettings, AccessSettings {
 
 export interface Settings extends PortableSettings, LockSettings {
   language: Language | 'system';
+  /** The tone last chosen in the symbol picker. */
+  skinTone: SkinTone;
   lastExportAt: string | null;
   /** True from the detection of broken stored data until the carer has been told. */
   hasUnreportedDataLoss: boolean;
@@ -86,6 +90,7 @@ export const DEFAULT_SETTINGS: Settings = {
   failedTries: 0,
   lockoutUntil: null,
   language: 'system',
+  skinTone: 'default',
   lastExportAt: null,
   hasUnreportedDataLoss: false,
 };

@@ -91,8 +91,11 @@ export function createQuickChoiceBoard(
   language: Language,
 ): AppThunk<Promise<string>> {
   return async (dispatch, getState) => {
+    const { skinTone } = getState().settings;
     // A board without pictures still speaks.
-    const catalog = await loadSymbolCatalog(language).catch(() => null);
+    const catalog = await loadSymbolCatalog(language, skinTone).catch(
+      () => null,
+    );
     const findButton = selectButtonFinder(getState());
     const plans = planChoices(entries, findButton, catalog).filter(hasText);
     const name = deriveBoardName(

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SymbolCatalog } from '../../domain/symbols/catalog';
-import type { SkinTone } from '../../domain/symbols/skinTone';
 import type { SymbolCategory } from '../../domain/symbols/symbol';
+import { useSettings } from '../../hooks/useSettings';
 import { colors, radii, sizes, spacing } from '../../styles/tokens';
 import { EmptyState } from '../EmptyState';
 import { Control } from '../Control';
@@ -29,9 +29,9 @@ export function SymbolBrowser({
   onSelect,
 }: SymbolBrowserProps) {
   const { t } = useTranslation();
+  const { settings, changeSettings } = useSettings();
   const { width } = useWindowDimensions();
   const [category, setCategory] = useState<SymbolCategory>('everyday');
-  const [skinTone, setSkinTone] = useState<SkinTone>('default');
   const symbolIds = useMemo(
     () =>
       query === ''
@@ -41,7 +41,7 @@ export function SymbolBrowser({
   );
 
   function renderSymbol({ item }: { item: string }) {
-    const { label, svg } = catalog.getSymbol(item, skinTone);
+    const { label, svg } = catalog.getSymbol(item);
     return (
       <Control
         role="button"
@@ -75,8 +75,8 @@ export function SymbolBrowser({
               <View style={styles.header}>
                 <SkinToneRow
                   catalog={catalog}
-                  selectedTone={skinTone}
-                  onSelect={setSkinTone}
+                  selectedTone={settings.skinTone}
+                  onSelect={skinTone => changeSettings({ skinTone })}
                 />
               </View>
             ) : null

@@ -21,14 +21,12 @@ export function createSymbolCatalog(
   { svgTemplates, symbolIdsByCategory }: SymbolImageData,
   { labels, index }: SymbolTextData,
   language: Language,
+  preferredSkinTone: SkinTone,
 ) {
   const searchIndex = openSearchIndex(index, language);
   const search = (text: string) => searchSymbols(searchIndex, text);
 
-  function getSymbol(
-    id: string,
-    skinTone: SkinTone = 'default',
-  ): PictureSymbol {
+  function getSymbol(id: string, skinTone = preferredSkinTone): PictureSymbol {
     return {
       id,
       label: labels[id],
