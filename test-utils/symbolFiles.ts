@@ -1,5 +1,5 @@
 import type { Button } from '../src/domain/button';
-import type { SkinTone } from '../src/domain/symbols/skinTone';
+import type { SkinTone } from '../src/domain/settings';
 import { loadSymbolCatalog } from '../src/services/symbolCatalog';
 import type { FakeServices } from './createFakeServices';
 

@@ -12,9 +12,9 @@ import {
   SCAN_MODES,
   SCAN_STEP_RANGE_MS,
   type Settings,
+  SKIN_TONES,
   SPEECH_FACTOR_RANGE,
 } from './settings';
-import { SKIN_TONES } from './symbols/skinTone';
 import { isWithinLength } from './text';
 
 function createTextSchema(maxCodePoints: number) {

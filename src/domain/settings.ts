@@ -1,7 +1,15 @@
-import type { SkinTone } from './symbols/skinTone';
-
 export const LANGUAGES = ['en', 'fr', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
+
+export const SKIN_TONES = [
+  'default',
+  'light',
+  'mediumLight',
+  'medium',
+  'mediumDark',
+  'dark',
+] as const;
+export type SkinTone = (typeof SKIN_TONES)[number];
 
 export interface NumberRange {
   min: number;

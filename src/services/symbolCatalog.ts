@@ -1,10 +1,9 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import type { Language } from '../domain/settings';
+import type { Language, SkinTone } from '../domain/settings';
 import {
   createSymbolCatalog,
   type SymbolCatalog,
 } from '../domain/symbols/catalog';
-import type { SkinTone } from '../domain/symbols/skinTone';
 
 const TEXT_IMPORTERS = {
   en: () => import('../generated/symbolTexts.en.json'),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { SKIN_TONES, type SkinTone } from '../../domain/settings';
 import type { SymbolCatalog } from '../../domain/symbols/catalog';
-import { SKIN_TONES, type SkinTone } from '../../domain/symbols/skinTone';
 import { OptionRow } from './OptionRow';
 import { OptionTile } from './OptionTile';
 import { SymbolImage } from './SymbolImage';

@@ -1,7 +1,7 @@
-import type { Language } from '../settings';
+import type { Language, SkinTone } from '../settings';
 import { searchSymbols } from './search';
 import { openSearchIndex, type SearchIndexData } from './searchIndex';
-import { applySkinTone, SKIN_PLACEHOLDERS, type SkinTone } from './skinTone';
+import { applySkinTone, SKIN_PLACEHOLDERS } from './skinTone';
 import type { PictureSymbol, SymbolCategory } from './symbol';
 
 /** The language-independent part of the catalogue. */

@@ -1,20 +1,11 @@
+import type { SkinTone } from '../settings';
+
 /** The catalogue stores one SVG for all tones, with these in place of colours. */
 export const SKIN_PLACEHOLDERS = {
   skin: '{skin}',
   shadow: '{shadow}',
   hair: '{hair}',
 };
-
-export const SKIN_TONES = [
-  'default',
-  'light',
-  'mediumLight',
-  'medium',
-  'mediumDark',
-  'dark',
-] as const;
-
-export type SkinTone = (typeof SKIN_TONES)[number];
 
 /** From OpenMoji's palette. */
 export const SKIN_COLORS: Record<SkinTone, typeof SKIN_PLACEHOLDERS> = {
