@@ -64,6 +64,16 @@ export function resizeSlots(
   );
 }
 
+export function replaceSlot(
+  slotButtonIds: Board['slotButtonIds'],
+  slotIndex: number,
+  buttonId: string | null,
+): Board['slotButtonIds'] {
+  return slotButtonIds.map((id, index) =>
+    index === slotIndex ? buttonId : id,
+  );
+}
+
 export function swapSlots(
   slotButtonIds: Board['slotButtonIds'],
   firstIndex: number,

@@ -7,6 +7,7 @@ import type {
   ImageSourceName,
   ImageSourceResult,
 } from './imageSources';
+import { removeFiles } from './removeFiles';
 import type { Services } from './services';
 
 export type ImageImportResult =
@@ -62,10 +63,7 @@ async function importBytes(
   } catch {
     return WRITE_FAILED;
   } finally {
-    await Promise.allSettled([
-      fileSystem.remove(sourcePath),
-      fileSystem.remove(probePath),
-    ]);
+    await removeFiles(fileSystem, [sourcePath, probePath]);
   }
 }
 

@@ -43,12 +43,7 @@ export function SymbolBrowser({
   function renderSymbol({ item }: { item: string }) {
     const { label, svg } = catalog.getSymbol(item);
     return (
-      <Control
-        role="button"
-        label={label}
-        onPress={() => onSelect(svg)}
-        style={styles.tile}
-      >
+      <Control label={label} onPress={() => onSelect(svg)} style={styles.tile}>
         <SymbolImage svg={svg} size={SYMBOL_IMAGE_SIZE} />
       </Control>
     );

@@ -33,7 +33,6 @@ export function TemplateGrid({ onCreated }: TemplateGridProps) {
         const name = t(`symbols.templates.names.${template.key}`);
         return (
           <Control
-            role="button"
             key={template.key}
             label={name}
             disabled={isBusy}

@@ -1,3 +1,4 @@
+import { getSmallestLayout } from '../../domain/board';
 import { computeChoiceLayout } from '../../domain/choiceLayout';
 import type { Size } from '../../domain/geometry';
 import { computePlayerLayout } from '../../domain/player/playerLayout';
@@ -27,7 +28,7 @@ function formatPage(page: PrintPage, pageIndex: number, paper: Size): string {
   const { slots, captions } = computePlayerLayout({
     screen: size,
     insets: PAGE_INSETS,
-    layout: page.buttons.length === 2 ? 2 : 4,
+    layout: getSmallestLayout(page.buttons.length),
     hasCaptions: page.captions.length > 0,
     stacksTwoButtons: false,
     hasWideGap: false,

@@ -1,5 +1,9 @@
 import { useEffect, useState } from 'react';
-import { type BoardDraft, deriveBoardName } from '../../domain/board';
+import {
+  type BoardDraft,
+  deriveBoardName,
+  replaceSlot,
+} from '../../domain/board';
 import { useSlotContents } from '../../hooks/useSlotContents';
 import type { StackParams } from '../../navigation/routes';
 import { useAppStore } from '../../store/hooks';
@@ -30,8 +34,10 @@ export function useBoardDraft({
     if (assignment) {
       setFields(current => ({
         ...current,
-        slotButtonIds: current.slotButtonIds.map((buttonId, slotIndex) =>
-          slotIndex === assignment.slotIndex ? assignment.buttonId : buttonId,
+        slotButtonIds: replaceSlot(
+          current.slotButtonIds,
+          assignment.slotIndex,
+          assignment.buttonId,
         ),
       }));
     }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { MenuItem } from '../../components/dialogs/MenuDialog';
-import { type BoardDraft, swapSlots } from '../../domain/board';
+import { type BoardDraft, replaceSlot, swapSlots } from '../../domain/board';
 import type { ButtonDraft } from '../../domain/buttonDraft';
 import { pickDistinctColor } from '../../domain/color';
 import { useDialogs } from '../../hooks/useDialogs';
@@ -67,9 +67,7 @@ export function useSlotActions(
           label: t('boards.editor.clear'),
           onSelect: () =>
             changeDraft({
-              slotButtonIds: slotButtonIds.map((id, index) =>
-                index === slotIndex ? null : id,
-              ),
+              slotButtonIds: replaceSlot(slotButtonIds, slotIndex, null),
             }),
         },
       ],

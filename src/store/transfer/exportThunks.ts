@@ -6,12 +6,12 @@ import { writeBundle } from '../../formats/bundle/writeBundle';
 import { toSafeFileName } from '../../formats/fileName';
 import type { ExportContent } from '../../formats/io';
 import { writeObz } from '../../formats/openBoard/writeObz';
+import { removeFiles } from '../../services/removeFiles';
 import type { RootState } from '../rootReducer';
 import { selectBoard } from '../selectors';
 import type { AppThunk } from '../store';
 import { createFileWriter } from './fileWriter';
 import { createProgressReporter } from './progress';
-import { removeFiles } from './removeFiles';
 import type { ExportFile, ExportRequest, TaskOptions } from './types';
 
 const FILE_FORMATS = {

@@ -2,13 +2,13 @@ import { extractGroups } from '../../domain/boardSelection';
 import { listMediaFileNames } from '../../domain/button';
 import { mergeSetups } from '../../domain/mergeSetups';
 import { portableSettingsSchema } from '../../domain/schemas';
-import type { Setup } from '../../domain/setup';
+import { countSetup, type Setup } from '../../domain/setup';
 import { readSetupFile } from '../../formats/readSetupFile';
+import { removeFiles } from '../../services/removeFiles';
 import type { Services } from '../../services/services';
 import { setupReplaced } from '../setupSlice';
 import type { AppThunk } from '../store';
 import { createProgressReporter } from './progress';
-import { removeFiles } from './removeFiles';
 import type {
   ImportChoice,
   ImportResult,
@@ -92,8 +92,7 @@ export function commitImport(
       ),
     );
     return {
-      boardCount: added.boards.length,
-      buttonCount: added.buttons.length,
+      ...countSetup(added),
       previous: { setup, settings: portableSettingsSchema.parse(settings) },
     };
   };

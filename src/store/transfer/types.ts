@@ -1,5 +1,5 @@
 import type { PortableSettings } from '../../domain/settings';
-import type { Setup } from '../../domain/setup';
+import type { Setup, SetupCounts } from '../../domain/setup';
 import type { ImportedSetup } from '../../formats/importedSetup';
 
 export interface TaskOptions {
@@ -32,9 +32,7 @@ export interface ImportChoice {
   groupIds: string[];
 }
 
-export interface ImportResult {
-  boardCount: number;
-  buttonCount: number;
+export interface ImportResult extends SetupCounts {
   /** What `undoImport` restores. */
   previous: { setup: Setup; settings: PortableSettings };
 }

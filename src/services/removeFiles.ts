@@ -1,4 +1,4 @@
-import type { FileSystem } from '../../services/fileSystem';
+import type { FileSystem } from './fileSystem';
 
 /** Removes temporary or unreferenced files, and never rejects. */
 export async function removeFiles(
